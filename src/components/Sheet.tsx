@@ -1,0 +1,149 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles } from '@/hooks/useStyles';
+import {
+  MAX_CONTENT_WIDTH,
+  RADII,
+  SPACING,
+  type AppTheme,
+} from '@/theme/theme';
+
+import { AppText } from './AppText';
+import { NoticeHost } from './NoticeHost';
+
+const FADE_DURATION_MS = 150;
+
+type SheetProps = PropsWithChildren<{
+  /** Called by the backdrop, the Android back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+  title?: string;
+  /** Drawn behind the content, such as a `GradientFill`. */
+  background?: ReactNode;
+  /** Stays visible under the scrolling content. */
+  footer?: ReactNode;
+}>;
+
+/** A modal bottom sheet, open for as long as it is mounted. */
+export const Sheet = ({
+  onClose,
+  title,
+  background,
+  footer,
+  children,
+}: SheetProps): ReactNode => {
+  const { t } = useTranslation();
+  const styles = useStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <Animated.View
+          entering={FadeIn.duration(FADE_DURATION_MS)}
+          style={styles.fill}
+          onAccessibilityEscape={onClose}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('close')}
+            onPress={onClose}
+            style={styles.backdrop}
+          />
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[
+              styles.frame,
+              {
+                paddingTop: insets.top + SPACING.xl,
+                paddingLeft: insets.left,
+                paddingRight: insets.right,
+              },
+            ]}
+          >
+            <View
+              style={[
+                styles.sheet,
+                { paddingBottom: insets.bottom + SPACING.lg },
+              ]}
+            >
+              {background}
+              <View style={styles.handle} />
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {title ? (
+                  <AppText role="heading" variant="heading">
+                    {title}
+                  </AppText>
+                ) : null}
+                {children}
+              </ScrollView>
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </View>
+          </KeyboardAvoidingView>
+        </Animated.View>
+        <NoticeHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+const buildStyles = ({ colors }: AppTheme) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    backdrop: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      bottom: 0,
+      left: 0,
+      backgroundColor: colors.backdrop,
+    },
+    frame: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      pointerEvents: 'box-none',
+    },
+    sheet: {
+      width: '100%',
+      maxWidth: MAX_CONTENT_WIDTH,
+      flexShrink: 1,
+      overflow: 'hidden',
+      borderTopLeftRadius: RADII.sheet,
+      borderTopRightRadius: RADII.sheet,
+      backgroundColor: colors.background,
+    },
+    handle: {
+      width: 40,
+      height: 4,
+      alignSelf: 'center',
+      marginVertical: SPACING.md,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.staffLine,
+    },
+    content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+    footer: {
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+      paddingTop: SPACING.md,
+    },
+  });

@@ -1,0 +1,5 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+export const EntitlementProvider = ({
+  children,
+}: PropsWithChildren): ReactNode => children;

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+/** Calls the latest `listener` whenever the app changes between foreground and background. */
+export const useAppStateChange = (
+  listener: (status: AppStateStatus) => void,
+): void => {
+  const handleChange = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', status =>
+      handleChange(status),
+    );
+    return () => subscription.remove();
+  }, []);
+};
