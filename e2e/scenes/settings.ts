@@ -1,0 +1,3 @@
+export const scenes = [
+  { name: 'settings', open: ({ t, tap }) => tap(t('tabs.Settings'), 'tab') },
+];

@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+
+import { LAUNCH_OPTIONS } from './e2e/support/launchOptions';
+
+const port = Number(process.env.PREVIEW_PORT ?? 4173);
+const viteOptions = '--config dev/vite.config.mts --logLevel warn';
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  // Some tests play in real time and need an otherwise idle browser.
+  workers: 1,
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    actionTimeout: 15_000,
+    launchOptions: LAUNCH_OPTIONS,
+  },
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts', fullyParallel: true },
+  ],
+  webServer: {
+    command: `vite build ${viteOptions} && vite preview ${viteOptions} --host 127.0.0.1 --port ${port} --strictPort`,
+    port,
+    timeout: 300_000,
+  },
+});
