@@ -1,0 +1,132 @@
+import { Linking } from 'react-native';
+import {
+  errorCodes,
+  isErrorWithCode,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import RNFS from 'react-native-fs';
+import Share from 'react-native-share';
+import { v4 as createUuid } from 'uuid';
+
+import type { FileHandle, FileReadResult, Files } from '@/types/files';
+
+const FILE_URI_PREFIX = 'file://';
+const CONTENT_URI_PREFIX = 'content://';
+
+/** Android's share provider exposes the cache directory but not Documents. */
+const TRANSFER_DIRECTORY = `${RNFS.CachesDirectoryPath}/transfers`;
+
+/** Where iOS leaves its copy of each file that is opened in the app. */
+const INBOX_DIRECTORY = `${RNFS.DocumentDirectoryPath}/Inbox/`;
+
+/** `unlink` rejects for a missing path, and a leftover temporary file is harmless. */
+const removeTemporaryPath = (path: string): Promise<void> =>
+  RNFS.unlink(path).catch(() => undefined);
+
+/** react-native-fs accepts `content://` URIs but does not percent-decode `file://` URIs. */
+const getSourcePath = (uri: string): string =>
+  uri.startsWith(FILE_URI_PREFIX)
+    ? decodeURIComponent(uri.slice(FILE_URI_PREFIX.length))
+    : uri;
+
+const pickFile = async (): Promise<FileHandle | null> => {
+  try {
+    // Mail and chat apps can save JSON under another MIME type.
+    const [{ uri, size }] = await pick({ type: types.allFiles });
+    return { uri, sizeBytes: size };
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return null;
+    }
+    throw error;
+  }
+};
+
+const readLocalFile = async (
+  path: string,
+  sizeLimitBytes: number,
+): Promise<FileReadResult> => {
+  if ((await RNFS.stat(path)).size >= sizeLimitBytes) {
+    return { status: 'tooLarge' };
+  }
+  try {
+    return { status: 'read', text: await RNFS.readFile(path, 'utf8') };
+  } catch (error) {
+    // Native I/O errors carry a code; those of the JavaScript UTF-8 decoder do not.
+    if (isErrorWithCode(error)) {
+      throw error;
+    }
+    return { status: 'notUtf8' };
+  }
+};
+
+export const createFiles = (): Files => {
+  // A receiving app can read a shared file at any time, so it stays until the next launch.
+  const launchCleanup = removeTemporaryPath(TRANSFER_DIRECTORY);
+  // Android's `getInitialURL` repeats its result.
+  let hasRequestedInitialUrl = false;
+
+  const createTransferDirectory = async (): Promise<string> => {
+    await launchCleanup;
+    const directory = `${TRANSFER_DIRECTORY}/${createUuid()}`;
+    await RNFS.mkdir(directory);
+    return directory;
+  };
+
+  return {
+    pickFile,
+
+    async readTextFile({ uri, sizeBytes }, sizeLimitBytes) {
+      if (sizeBytes !== null && sizeBytes >= sizeLimitBytes) {
+        return { status: 'tooLarge' };
+      }
+      const sourcePath = getSourcePath(uri);
+      const directory = await createTransferDirectory();
+      // `stat` fails on most `content://` URIs, so a local copy is measured.
+      const copyPath = `${directory}/copy`;
+      try {
+        await RNFS.copyFile(sourcePath, copyPath);
+        return await readLocalFile(copyPath, sizeLimitBytes);
+      } finally {
+        await removeTemporaryPath(directory);
+        // iOS can prefix the path with `/private`.
+        if (sourcePath.includes(INBOX_DIRECTORY)) {
+          await removeTemporaryPath(sourcePath);
+        }
+      }
+    },
+
+    async shareJsonFile(fileName, text) {
+      const path = `${await createTransferDirectory()}/${fileName}`;
+      await RNFS.writeFile(path, text, 'utf8');
+      await Share.open({
+        url: FILE_URI_PREFIX + encodeURI(path),
+        type: 'application/json',
+        failOnCancel: false,
+      });
+    },
+
+    subscribeToIncomingFiles(listener) {
+      const reportUrl = (url: string | null | undefined): void => {
+        if (
+          url?.startsWith(FILE_URI_PREFIX) ||
+          url?.startsWith(CONTENT_URI_PREFIX)
+        ) {
+          listener({ uri: url, sizeBytes: null });
+        }
+      };
+      if (!hasRequestedInitialUrl) {
+        hasRequestedInitialUrl = true;
+        Linking.getInitialURL().then(reportUrl);
+      }
+      const subscription = Linking.addEventListener('url', ({ url }) =>
+        reportUrl(url),
+      );
+      return () => subscription.remove();
+    },
+  };
+};
