@@ -1,0 +1,48 @@
+import type { AudioFile, AudioOutput, AudioPlayer } from '@/types/audioOutput';
+
+/** Decodes in a later task, as the phone's file system does, so that input is handled between writes. */
+const decodeBase64 = async (base64: string): Promise<ArrayBuffer> =>
+  (await fetch(`data:application/octet-stream;base64,${base64}`)).arrayBuffer();
+
+const createPlayer = (audio: HTMLAudioElement): AudioPlayer => ({
+  // A refused request leaves the position at 0, which the caller reports as a failure.
+  play: () => void audio.play().catch(() => undefined),
+  getPosition: async () => ({
+    positionMs: audio.currentTime * 1000,
+    isPlaying: !audio.paused,
+  }),
+  release: () => {
+    URL.revokeObjectURL(audio.src);
+    audio.removeAttribute('src');
+    audio.load();
+  },
+});
+
+const loadPlayer = (chunks: ArrayBuffer[]): Promise<AudioPlayer> =>
+  new Promise((resolve, reject) => {
+    const audio = new Audio(
+      URL.createObjectURL(new Blob(chunks, { type: 'audio/wav' })),
+    );
+    audio.oncanplaythrough = () => resolve(createPlayer(audio));
+    audio.onerror = () =>
+      reject(new Error(`Failed to load WAV data: ${audio.error?.message}`));
+  });
+
+/** Keeps each file in memory and plays it through an audio element. */
+export class BrowserAudioOutput implements AudioOutput {
+  async createFile(headerBase64: string): Promise<AudioFile> {
+    const chunks = [await decodeBase64(headerBase64)];
+    return {
+      append: async base64 => {
+        chunks.push(await decodeBase64(base64));
+      },
+      loadPlayer: () => loadPlayer(chunks),
+      delete: async () => {
+        chunks.length = 0;
+      },
+    };
+  }
+
+  /** A browser has no audio categories. */
+  setPlaybackCategory(): void {}
+}
