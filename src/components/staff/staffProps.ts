@@ -1,0 +1,58 @@
+import type { SharedValue } from 'react-native-reanimated';
+
+import type { SpelledPitch } from '@/types/pitch';
+import type { Music } from '@/types/song';
+
+/** `muted` dims a note, such as one discarded from a transcription. */
+export type StaffMark = 'correct' | 'missed' | 'muted';
+
+export type StaffPosition = {
+  /** Written pitch of the pressed line or space, altered by the key signature. */
+  pitch: SpelledPitch;
+  /** The highlighted event if it was pressed, or `null` for the empty staff. */
+  eventIndex: number | null;
+};
+
+export type StaffProps = {
+  /** Must keep its identity between renders: a new object is engraved again. */
+  music: Music;
+  /** Omitted, the music is engraved as stored, without an octave shift. */
+  transpose?: number;
+  visibleLineCount: number;
+  /**
+   * `final` (default) ends with a final barline and `continued` with a plain
+   * one. `open` is for music being written: it keeps room for the rest of an
+   * incomplete measure and does not shrink to fit more measures.
+   */
+  ending?: 'final' | 'continued' | 'open';
+  hidesTimeSignature?: boolean;
+  /** Spreads all measures over one line. */
+  isSingleLine?: boolean;
+  /** Number of `music.measures[0]`. When given, lines show measure numbers. */
+  firstMeasureNumber?: number;
+
+  highlightedEventIndex?: number | null;
+  /** Selects the accessibility label "Current note" (default) or "Selected note". */
+  highlightKind?: 'current' | 'selected';
+  /** Indexed by event. */
+  marks?: readonly (StaffMark | null | undefined)[];
+  isFingeringHidden?: (eventIndex: number) => boolean;
+  hidesNoteNames?: boolean;
+  /** Draws an insertion cursor after the last event and keeps it in view. */
+  showsCursor?: boolean;
+
+  /** Position on the tick axis of `music`. Outside the music, nothing is drawn. */
+  playheadTick?: SharedValue<number>;
+  /** 0 to 1. When given, a meter is drawn under the highlighted event. */
+  creditFraction?: SharedValue<number>;
+  /** The event to keep in view. Defaults to `highlightedEventIndex`. */
+  focusedEventIndex?: number | null;
+  /** Scrolls ahead of the focused event, hides the page buttons and ignores touches. */
+  isPlaying?: boolean;
+  /** While playing, the first line follows the last. */
+  isLooping?: boolean;
+
+  onPressEvent?: (eventIndex: number) => void;
+  /** Receives presses on the empty staff and on the highlighted event. */
+  onPressPosition?: (position: StaffPosition) => void;
+};
