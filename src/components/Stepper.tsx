@@ -7,12 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+const COMPACT_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+
 type StepperProps = {
   /** Names the value in the buttons' accessibility labels. */
   label: string;
   valueText: string;
   /** Also shows `label` under the value. */
   showLabel?: boolean;
+  /** For a container of fixed size: smaller text that scales less. */
+  compact?: boolean;
   onStep: (direction: 1 | -1) => void;
   canDecrease?: boolean;
   canIncrease?: boolean;
@@ -23,12 +27,14 @@ export const Stepper = ({
   label,
   valueText,
   showLabel,
+  compact,
   onStep,
   canDecrease = true,
   canIncrease = true,
   style,
 }: StepperProps): ReactNode => {
   const { t } = useTranslation();
+  const textProps = compact ? COMPACT_TEXT_PROPS : {};
   return (
     <View style={[styles.stepper, style]}>
       <IconButton
@@ -39,11 +45,21 @@ export const Stepper = ({
         onPress={() => onStep(-1)}
       />
       <View style={styles.texts}>
-        <AppText variant="strong" centered tabular>
+        <AppText
+          variant={compact ? 'secondaryStrong' : 'strong'}
+          centered
+          tabular
+          {...textProps}
+        >
           {valueText}
         </AppText>
         {showLabel && (
-          <AppText variant="secondary" color="textMuted" centered>
+          <AppText
+            variant="secondary"
+            color="textMuted"
+            centered
+            {...textProps}
+          >
             {label}
           </AppText>
         )}

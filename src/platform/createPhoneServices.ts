@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import {
   activateKeepAwake,
   deactivateKeepAwake,
@@ -7,11 +6,20 @@ import LinearGradient from 'react-native-linear-gradient';
 
 import type { Services } from '@/types/services';
 
+import { createAudioOutput } from './audioOutput';
+import { createBilling } from './billing';
+import { createConnectivity } from './connectivity';
 import { deviceLocale } from './deviceLocale';
+import { createFiles } from './files';
+import { createStorage } from './storage';
 import { systemClock } from './systemClock';
 
 export const createPhoneServices = (): Services => ({
-  storage: createAsyncStorage('trivalve'),
+  storage: createStorage(),
+  audioOutput: createAudioOutput(),
+  billing: createBilling(),
+  connectivity: createConnectivity(),
+  files: createFiles(),
   clock: systemClock,
   keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
   deviceLocale,

@@ -1,6 +1,10 @@
 import type { JSXElementConstructor } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { AudioOutput } from './audioOutput';
+import type { Billing, Connectivity } from './billing';
+import type { Files } from './files';
+
 export type KeyValueStorage = {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   /** Writes all of `entries` or none of them. */
@@ -35,6 +39,10 @@ export type GradientProps = {
 /** Everything that performs I/O. An entry point passes it to `App`. */
 export type Services = {
   storage: KeyValueStorage;
+  audioOutput: AudioOutput;
+  billing: Billing;
+  connectivity: Connectivity;
+  files: Files;
   clock: Clock;
   keepAwake: KeepAwake;
   deviceLocale: DeviceLocale;
