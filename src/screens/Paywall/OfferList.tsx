@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { Panel } from '@/components/Panel';
+import { StateMessage } from '@/components/StateMessage';
+import { listOffers } from '@/domain/billing/offers';
+import { useEntitlementState } from '@/store/EntitlementContext';
+import type { PaidTier, Product, ProductId } from '@/types/billing';
+
+import { OfferCard } from './OfferCard';
+import { useProducts } from './useProducts';
+
+const RenewalTerms = ({ product }: { product: Product }): ReactNode => {
+  const { t } = useTranslation('billing');
+  const { displayPrice: price, trialDayCount } = product;
+  return (
+    <AppText variant="secondary" color="textMuted" centered>
+      {trialDayCount
+        ? t('trialTerms', { count: trialDayCount, price })
+        : t('renewalTerms', { price })}
+    </AppText>
+  );
+};
+
+type OfferListProps = {
+  leadingTier: PaidTier;
+  onBuy: (productId: ProductId) => void;
+};
+
+export const OfferList = ({
+  leadingTier,
+  onBuy,
+}: OfferListProps): ReactNode => {
+  const { t } = useTranslation('billing');
+  const { entitlement, pendingProductIds } = useEntitlementState();
+  const productsState = useProducts();
+
+  if (productsState.status === 'unavailable') {
+    return (
+      <Panel padded={false}>
+        <StateMessage
+          icon={CloudOff}
+          title={t('unavailable')}
+          message={t('unavailableDetail')}
+        >
+          <AppButton
+            label={t('tryAgain', { ns: 'common' })}
+            onPress={productsState.retry}
+          />
+        </StateMessage>
+      </Panel>
+    );
+  }
+
+  const isLoading = productsState.status === 'loading';
+  const offers = listOffers(leadingTier, entitlement, pendingProductIds)
+    .map(offer => ({
+      offer,
+      product: isLoading
+        ? undefined
+        : productsState.products.find(({ id }) => id === offer.productId),
+    }))
+    // A store omits a product that is not on sale in the account's country.
+    .filter(({ product }) => isLoading || product);
+  const yearlyProduct = offers.find(
+    ({ offer }) =>
+      offer.productId === 'standard_yearly' && offer.status === 'available',
+  )?.product;
+
+  return (
+    <>
+      {offers.map(({ offer, product }, index) => (
+        <OfferCard
+          key={offer.productId}
+          offer={offer}
+          product={product}
+          isLeading={index === 0}
+          onBuy={() => onBuy(offer.productId)}
+        />
+      ))}
+      {yearlyProduct && <RenewalTerms product={yearlyProduct} />}
+    </>
+  );
+};
