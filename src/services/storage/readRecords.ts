@@ -1,0 +1,26 @@
+import { splitIntoChunks } from '@/utils/collections';
+
+import type { RecordFormat } from './recordFormat';
+import type { RecordReader } from './recordStore';
+
+/** The UI runs while storage answers, so small batches keep it responsive. */
+const READ_BATCH_SIZE = 10;
+
+/** The readable records whose key starts with `prefix`, by key. */
+export const readRecordsByPrefix = async <Value>(
+  reader: RecordReader,
+  format: RecordFormat<Value>,
+  prefix: string,
+): Promise<Map<string, Value>> => {
+  const records = new Map<string, Value>();
+  const allKeys = await reader.listKeys(prefix);
+  for (const keys of splitIntoChunks(allKeys, READ_BATCH_SIZE)) {
+    const results = await reader.readMany(format, keys);
+    results.forEach((result, index) => {
+      if (result.status === 'found') {
+        records.set(keys[index], result.value);
+      }
+    });
+  }
+  return records;
+};
