@@ -37,7 +37,7 @@ export const useNoteSound = (): NoteSoundControls => {
       playNote: (concertMidi, durationMs) => {
         notePlayer
           .play({ concertMidi, durationMs })
-          .catch(() => showToast(t('soundFailed')));
+          .catch(() => showToast({ message: t('soundFailed'), isError: true }));
       },
       stopNote: () => notePlayer.stop(),
       preloadNotes: notes => notePlayer.preload(notes),

@@ -36,7 +36,7 @@ const loadPlayer = (path: string): Promise<AudioPlayer> =>
     // The two-argument constructor prefixes the path with the callback's source text.
     const sound: Sound = new Sound(path, '', error =>
       error
-        ? reject(new Error(`Failed to load ${path}`, { cause: error }))
+        ? reject(new Error(`Failed to load ${path}: ${JSON.stringify(error)}`))
         : resolve(createPlayer(sound)),
     );
   });
