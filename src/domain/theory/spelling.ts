@@ -1,8 +1,9 @@
 import type { MusicEvent } from '@/domain/music/events';
-import type { SpelledPitch } from '@/types/pitch';
+import type { SpelledPitch, SpelledPitchClass } from '@/types/pitch';
 import type { Accidental } from '@/types/song';
 
 import {
+  getKeyAlteration,
   getWrittenKey,
   MAX_DIATONIC_OFFSET,
   MIN_DIATONIC_OFFSET,
@@ -113,4 +114,19 @@ export const spellWrittenMidi = (
     ? chooseFifthsIndex(writtenMidi, key, 'none', chartIndex > 0)
     : chartIndex;
   return buildPitch(fifthsIndex, writtenMidi);
+};
+
+/** The `accidental` to store so that a note in `key` is spelled as `pitchClass`. */
+export const getStoredAccidental = (
+  pitchClass: SpelledPitchClass,
+  key: Key,
+): Accidental => {
+  const keyAlteration = getKeyAlteration(key, pitchClass.step);
+  if (pitchClass.alteration === keyAlteration) {
+    return 'none';
+  }
+  if (pitchClass.alteration === 0) {
+    return 'natural';
+  }
+  return pitchClass.alteration > keyAlteration ? 'sharp' : 'flat';
 };
