@@ -1,4 +1,117 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useMemo,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 
-export const LibraryProvider = ({ children }: PropsWithChildren): ReactNode =>
-  children;
+import {
+  BUILT_IN_LIBRARIES,
+  getBuiltInSong,
+  getBuiltInSongCount,
+  listBuiltInSongs,
+} from '@/catalog/catalog';
+import {
+  findUserLibrary,
+  saveSong,
+  type EditContext,
+} from '@/services/library/libraryEdits';
+import {
+  listSongIds,
+  readLibraryIndex,
+} from '@/services/library/libraryRepository';
+import type {
+  LibraryIndex,
+  SongSaveRequest,
+  SongSummary,
+} from '@/types/library';
+import type { Library, Song } from '@/types/song';
+
+import { useServices } from './ServicesContext';
+import { useStorage, useStoredState } from './StorageContext';
+import { useRequiredContext } from './useRequiredContext';
+
+/** Runs `edit` in one transaction, then updates the lists. Rejects on a failed write. */
+type EditLibraries = <Result>(
+  edit: (context: EditContext) => Result | Promise<Result>,
+) => Promise<Result>;
+
+type LibraryQueries = {
+  builtInLibraries: readonly Library[];
+  userLibraries: readonly Library[];
+  getLibrary: (libraryId: string) => Library | undefined;
+  countSongs: (libraryId: string) => number;
+  listSongSummaries: (libraryId: string) => readonly SongSummary[];
+  getSongSummary: (songId: string) => SongSummary | undefined;
+};
+
+type LibrariesValue = LibraryQueries & {
+  editLibraries: EditLibraries;
+  /** Rejects for an invalid song and on a failed write. */
+  saveSong: (request: SongSaveRequest) => Promise<Song>;
+};
+
+const LibrariesContext = createContext<LibrariesValue | null>(null);
+
+const createQueries = (index: LibraryIndex): LibraryQueries => ({
+  builtInLibraries: BUILT_IN_LIBRARIES,
+  userLibraries: index.libraries,
+  getLibrary: libraryId =>
+    findUserLibrary(index, libraryId) ??
+    BUILT_IN_LIBRARIES.find(({ id }) => id === libraryId),
+  countSongs: libraryId =>
+    findUserLibrary(index, libraryId)
+      ? listSongIds(index, libraryId).length
+      : getBuiltInSongCount(libraryId),
+  listSongSummaries: libraryId =>
+    findUserLibrary(index, libraryId)
+      ? index.songs.filter(song => song.libraryId === libraryId)
+      : listBuiltInSongs(libraryId),
+  getSongSummary: songId =>
+    index.songs.find(({ id }) => id === songId) ??
+    getBuiltInSong(songId) ??
+    undefined,
+});
+
+export const LibraryProvider = ({ children }: PropsWithChildren): ReactNode => {
+  const { clock } = useServices();
+  const { recordStore } = useStorage();
+  const [index, setIndex] = useStoredState(readLibraryIndex);
+
+  const editLibraries = useCallback<EditLibraries>(
+    async edit => {
+      const { result, editedIndex } = await recordStore.runTransaction(
+        async transaction => ({
+          result: await edit({
+            transaction,
+            index: await readLibraryIndex(transaction),
+            timestamp: clock.getDate().toISOString(),
+          }),
+          editedIndex: await readLibraryIndex(transaction),
+        }),
+      );
+      setIndex(editedIndex);
+      return result;
+    },
+    [clock, recordStore, setIndex],
+  );
+
+  const value = useMemo(
+    (): LibrariesValue | undefined =>
+      index && {
+        ...createQueries(index),
+        editLibraries,
+        saveSong: request =>
+          editLibraries(context => saveSong(context, request)),
+      },
+    [index, editLibraries],
+  );
+
+  return value ? (
+    <LibrariesContext value={value}>{children}</LibrariesContext>
+  ) : null;
+};
+
+export const useLibraries = (): LibrariesValue =>
+  useRequiredContext(LibrariesContext, 'LibraryProvider');

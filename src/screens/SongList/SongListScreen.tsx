@@ -1,3 +1,120 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import Download from 'lucide-react-native/icons/download';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import { useTranslation } from 'react-i18next';
 
-export const SongListScreen = (): ReactNode => null;
+import { IconButton } from '@/components/IconButton';
+import { ImportProgressSheet } from '@/components/library/ImportProgressSheet';
+import { joinDetails } from '@/components/library/ListRow';
+import { useLibraryMenu } from '@/components/library/useLibraryMenu';
+import { RowGroupItem } from '@/components/RowGroup';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { StateMessage } from '@/components/StateMessage';
+import { useMusicLabels } from '@/hooks/useMusicLabels';
+import { useSongImport } from '@/hooks/useSongImport';
+import { useLibraries } from '@/store/LibraryContext';
+import { SPACING } from '@/theme/theme';
+import type { LibraryStackParams } from '@/types/navigation';
+
+import { NewSongButtons } from './NewSongButtons';
+import { SongRow } from './SongRow';
+import { useSongMenu } from './useSongMenu';
+
+/** Fills the tallest phone. */
+const INITIAL_ROW_COUNT = 14;
+
+type SongListScreenProps = NativeStackScreenProps<
+  LibraryStackParams,
+  'SongList'
+>;
+
+export const SongListScreen = ({
+  route,
+  navigation,
+}: SongListScreenProps): ReactNode => {
+  const { libraryId } = route.params;
+  const { t } = useTranslation('library');
+  const { getLibrary, listSongSummaries } = useLibraries();
+  const { getLibraryName } = useMusicLabels();
+  const { progress, pickAndImport } = useSongImport();
+  const { openSongMenu, songSheet } = useSongMenu();
+  const { openLibraryMenu, librarySheet } = useLibraryMenu(navigation.goBack);
+  const library = getLibrary(libraryId);
+  const songs = useMemo(
+    () => listSongSummaries(libraryId),
+    [listSongSummaries, libraryId],
+  );
+
+  // The screen outlives its deleted library until the back transition ends.
+  if (!library) {
+    return <ScreenLayout />;
+  }
+
+  const newSongButtons = !library.builtIn && (
+    <NewSongButtons libraryId={libraryId} />
+  );
+  return (
+    <ScreenLayout
+      scrolls={false}
+      header={
+        <ScreenHeader
+          title={getLibraryName(library)}
+          subtitle={joinDetails([
+            t('songCount', { count: songs.length }),
+            ...(library.builtIn ? [t('easiestFirst')] : []),
+          ])}
+          onBack={navigation.goBack}
+          trailing={
+            <>
+              <IconButton
+                icon={Download}
+                label={t('actions.import')}
+                onPress={() => pickAndImport(libraryId)}
+              />
+              {!library.builtIn && (
+                <IconButton
+                  icon={EllipsisVertical}
+                  label={t('libraryActions')}
+                  onPress={() => openLibraryMenu(library)}
+                />
+              )}
+            </>
+          }
+        />
+      }
+    >
+      <FlatList
+        key={libraryId}
+        data={songs}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={songs.length > 0 ? <>{newSongButtons}</> : null}
+        ListEmptyComponent={
+          <StateMessage
+            icon={ListMusic}
+            title={t('emptyLibrary.title')}
+            message={t('emptyLibrary.message')}
+          >
+            {newSongButtons}
+          </StateMessage>
+        }
+        renderItem={({ item, index }) => (
+          <RowGroupItem index={index} rowCount={songs.length}>
+            <SongRow song={item} onOpenMenu={openSongMenu} />
+          </RowGroupItem>
+        )}
+      />
+      {songSheet}
+      {librarySheet}
+      {progress && <ImportProgressSheet {...progress} />}
+    </ScreenLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingBottom: SPACING.xl },
+});

@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useTranslation } from 'react-i18next';
+
+import { SPACING } from '@/theme/theme';
+
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { IconTile } from '../IconTile';
+import { Touchable } from '../Touchable';
+
+type ListRowProps = {
+  tile: LucideIcon | string;
+  mutedTile?: boolean;
+  title: string;
+  /** Muted facts on the title's line. */
+  titleDetails?: string[];
+  /** Facts on the second line. */
+  details: string[];
+  /** What `trailing` conveys, for screen readers. */
+  statusLabel?: string;
+  trailing?: ReactNode;
+  onPress: () => void;
+  /** Adds a menu button, and a long-press accessibility action. */
+  onOpenMenu?: () => void;
+};
+
+/** Wraps a line between facts and never inside one. */
+export const joinDetails = (details: string[]): string =>
+  details.map(detail => detail.replace(/ /g, '\u00a0')).join(' · ');
+
+/** A row of the Library list or the Song list. Its accessible name starts with `title`. */
+export const ListRow = ({
+  tile,
+  mutedTile,
+  title,
+  titleDetails = [],
+  details,
+  statusLabel,
+  trailing,
+  onPress,
+  onOpenMenu,
+}: ListRowProps): ReactNode => {
+  const { t } = useTranslation('library');
+  const menuLabel = t('actionsFor', { name: title });
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={[title, ...titleDetails, ...details, statusLabel]
+          .filter(Boolean)
+          .join(', ')}
+        accessibilityActions={
+          onOpenMenu && [{ name: 'longpress', label: menuLabel }]
+        }
+        onAccessibilityAction={onOpenMenu}
+        onPress={onPress}
+        style={[styles.main, !onOpenMenu && styles.mainWithoutMenu]}
+      >
+        <IconTile content={tile} muted={mutedTile} />
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <AppText variant="strong" style={styles.title}>
+              {title}
+            </AppText>
+            {titleDetails.length > 0 && (
+              <AppText
+                variant="secondary"
+                color="textMuted"
+                style={styles.title}
+              >
+                {joinDetails(titleDetails)}
+              </AppText>
+            )}
+          </View>
+          <AppText variant="secondary" color="textMuted">
+            {joinDetails(details)}
+          </AppText>
+        </View>
+        {trailing}
+      </Touchable>
+      {onOpenMenu && (
+        <IconButton
+          icon={EllipsisVertical}
+          variant="plain"
+          label={menuLabel}
+          onPress={onOpenMenu}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingVertical: 11,
+  },
+  mainWithoutMenu: { paddingRight: SPACING.lg },
+  texts: { flex: 1, gap: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+  title: { maxWidth: '100%' },
+});

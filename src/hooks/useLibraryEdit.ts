@@ -1,0 +1,44 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { EditContext } from '@/services/library/libraryEdits';
+import { useLibraries } from '@/store/LibraryContext';
+import { useShowToast } from '@/store/ToastContext';
+
+type LibraryEdit = {
+  isSaving: boolean;
+  /** Calls `onSaved` after the commit. A failure shows a toast; a call during a save is ignored. */
+  runEdit: <Result>(
+    edit: (context: EditContext) => Result | Promise<Result>,
+    onSaved: (result: Result) => void,
+  ) => Promise<void>;
+};
+
+/** An edit that the user starts with a button and can repeat after a failure. */
+export const useLibraryEdit = (): LibraryEdit => {
+  const { t } = useTranslation('library');
+  const { editLibraries } = useLibraries();
+  const showToast = useShowToast();
+  const [isSaving, setIsSaving] = useState(false);
+  // A second press can arrive before `isSaving` is rendered.
+  const isSavingRef = useRef(false);
+
+  const runEdit: LibraryEdit['runEdit'] = async (edit, onSaved) => {
+    if (isSavingRef.current) {
+      return;
+    }
+    isSavingRef.current = true;
+    setIsSaving(true);
+    await editLibraries(edit).then(onSaved, () =>
+      showToast({
+        message: t('writeFailed.title'),
+        detail: t('writeFailed.detail'),
+        isError: true,
+      }),
+    );
+    isSavingRef.current = false;
+    setIsSaving(false);
+  };
+
+  return { isSaving, runEdit };
+};

@@ -1,0 +1,26 @@
+import type { EditContext } from './libraryEdits';
+import {
+  listSongIds,
+  removeLibraryRecord,
+  removeSongRecords,
+} from './libraryRepository';
+import { removeSongHistory } from '../history/historyRepository';
+import { removeSongTempos } from '../songTempoRepository';
+
+/** Removes user songs with their attempts. Streaks and badges stay. */
+export const deleteSongs = async (
+  { transaction }: EditContext,
+  songIds: string[],
+): Promise<void> => {
+  songIds.forEach(songId => removeSongRecords(transaction, songId));
+  await removeSongHistory(transaction, songIds);
+  await removeSongTempos(transaction, songIds);
+};
+
+export const deleteLibrary = async (
+  context: EditContext,
+  libraryId: string,
+): Promise<void> => {
+  await deleteSongs(context, listSongIds(context.index, libraryId));
+  removeLibraryRecord(context.transaction, libraryId);
+};

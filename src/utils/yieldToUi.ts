@@ -1,0 +1,3 @@
+/** Lets pending touches and renders run before long work continues. */
+export const yieldToUi = (): Promise<void> =>
+  new Promise(resolve => setTimeout(resolve, 0));
