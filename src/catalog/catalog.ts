@@ -5,6 +5,7 @@ import type { Library, LibraryCategory, Song } from '@/types/song';
 
 import { ARPEGGIOS } from './arpeggios';
 import { CHROMATICS } from './chromatics';
+import { ETUDES } from './etudes/etudes';
 import type { Exercise } from './exercise';
 import { ADVANCED_MAJORS, MAJOR_SCALES } from './majorScales';
 import { MINOR_SCALES } from './minorScales';
@@ -24,6 +25,7 @@ const LIBRARY_DEFINITIONS: readonly LibraryDefinition[] = [
   { id: 'minor-scales', category: 'minor', exercises: MINOR_SCALES },
   { id: 'chromatics', category: 'chromatic', exercises: CHROMATICS },
   { id: 'arpeggios', category: 'arpeggio', exercises: ARPEGGIOS },
+  { id: 'etudes', category: 'etude', exercises: ETUDES },
 ];
 
 /** `name` is English; `useMusicLabels` translates it. */
