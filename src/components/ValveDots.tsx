@@ -2,6 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import {
+  formatValveDigits,
+  listValveNumbers,
+} from '@/domain/theory/fingerings';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { RADII, type ColorName } from '@/theme/theme';
 import type { ValveMask } from '@/types/pitch';
@@ -31,14 +35,12 @@ export const ValveDots = ({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { fill, digit } = DOT_COLORS[tone];
-  const heldNumbers = VALVE_NUMBERS.filter(
-    valveNumber => valveMask & (1 << (valveNumber - 1)),
-  );
+  const heldNumbers = listValveNumbers(valveMask);
   return (
     <View
       accessible
       role="img"
-      aria-label={t('valves', { digits: heldNumbers.join('') || '0' })}
+      aria-label={t('valves', { digits: formatValveDigits(valveMask) })}
       style={styles.row}
     >
       {VALVE_NUMBERS.map(valveNumber => {
