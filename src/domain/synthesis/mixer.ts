@@ -18,9 +18,9 @@ export type SoundSettings = Pick<
 >;
 
 /** The three peaks add up to less than full scale, so the mix cannot clip. */
-const MELODY_PEAK = 0.36 * FULL_SCALE;
-const CHORD_PEAK = 0.39 * FULL_SCALE;
-const CLICK_PEAK = 0.24 * FULL_SCALE;
+const MELODY_PEAK = 0.32 * FULL_SCALE;
+const CHORD_PEAK = 0.45 * FULL_SCALE;
+const CLICK_PEAK = 0.22 * FULL_SCALE;
 /** The count-in sounds alone. */
 const COUNT_IN_CLICK_PEAK = 0.7 * FULL_SCALE;
 
@@ -35,7 +35,7 @@ type Voice = {
   write(output: Int16Array, startIndex: number): void;
 };
 
-const addSamples = (
+export const addSamples = (
   output: Int16Array,
   samples: Int16Array,
   startIndex: number,

@@ -1,7 +1,8 @@
 import type { TimelineChord } from '@/types/timeline';
 
 import { applyFade } from './fade';
-import { convertMsToSamples, SAMPLE_RATE_HZ } from './wav';
+import { normalizePeak } from './normalizePeak';
+import { convertMsToSamples, FULL_SCALE, SAMPLE_RATE_HZ } from './wav';
 import { buildWavetable, type Wavetable } from './wavetable';
 
 type PianoLayer = {
@@ -38,8 +39,8 @@ const LOWEST_CHORD_TONE_MIDI = 55;
 
 /** Large enough that reading without interpolation adds noise below -50 dB. */
 const WAVETABLE_SIZE = 2048;
-/** A layer ends once it is this many quantization steps loud. */
-const MIN_AUDIBLE_AMPLITUDE = 8;
+/** A layer ends at this amplitude, 60 dB below full scale. */
+const MIN_AUDIBLE_AMPLITUDE = 30;
 const ATTACK_SAMPLE_COUNT = convertMsToSamples(3);
 const MAX_RELEASE_SAMPLE_COUNT = convertMsToSamples(70);
 
@@ -81,7 +82,7 @@ const addLayer = (
   }
 };
 
-/** No sample exceeds `peakAmplitude`, and the first and last are 0. */
+/** The first and the last sample are 0. */
 export const renderPianoChord = (
   wavetables: readonly Wavetable[],
   frequenciesHz: readonly number[],
@@ -89,7 +90,7 @@ export const renderPianoChord = (
   peakAmplitude: number,
 ): Int16Array => {
   const samples = new Int16Array(sampleCount);
-  const noteAmplitude = peakAmplitude / frequenciesHz.length;
+  const noteAmplitude = FULL_SCALE / frequenciesHz.length;
   for (const frequencyHz of frequenciesHz) {
     PIANO_LAYERS.forEach((layer, index) =>
       addLayer(samples, wavetables[index], layer, frequencyHz, noteAmplitude),
@@ -105,5 +106,6 @@ export const renderPianoChord = (
     sampleCount - 1,
     Math.floor(sampleCount - 1 - releaseSampleCount),
   );
+  normalizePeak(samples, peakAmplitude);
   return samples;
 };

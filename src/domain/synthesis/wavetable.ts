@@ -1,3 +1,5 @@
+import { normalizePeak } from './normalizePeak';
+
 /** One cycle with a peak of 1. Its length is a power of two, so a mask wraps an index. */
 export type Wavetable = Float32Array;
 
@@ -27,12 +29,6 @@ export const buildWavetable = (
     phaseCycles -= cumulativePower;
   });
 
-  let peak = 0;
-  for (let index = 0; index < size; index++) {
-    peak = Math.max(peak, Math.abs(table[index]));
-  }
-  for (let index = 0; index < size; index++) {
-    table[index] /= peak;
-  }
+  normalizePeak(table, 1);
   return table;
 };

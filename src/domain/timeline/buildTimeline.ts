@@ -61,9 +61,9 @@ export const buildTimeline = (
   tempoBpm: number,
 ): Timeline => {
   const musicEvents = listMusicEvents(music);
-  const lastEvent = musicEvents.at(-1);
-  const startTick = musicEvents.at(0)?.startTick ?? 0;
-  const endTick = lastEvent ? getEndTick(lastEvent) : 0;
+  const isEmpty = musicEvents.length === 0;
+  const startTick = isEmpty ? 0 : musicEvents[0].startTick;
+  const endTick = isEmpty ? 0 : getEndTick(musicEvents[musicEvents.length - 1]);
   const grid = buildMetricGrid(music.timeSig, tempoBpm, startTick, endTick);
   const getTimeMs = (tick: number): number =>
     (tick - startTick) * grid.tickDurationMs;
