@@ -2,7 +2,7 @@
 export const PREVIEW_OPTIONS = {
   tier: ['free', 'standard', 'pro'],
   billing: ['success', 'cancelled', 'slow', 'unreachable', 'pending'],
-  microphone: ['granted', 'denied'],
+  microphone: ['granted', 'denied', 'ask'],
   offline: ['0', '1'],
   attemptCount: ['0', '60', '5000'],
 } as const;

@@ -11,6 +11,8 @@ import { createBilling } from './billing';
 import { createConnectivity } from './connectivity';
 import { deviceLocale } from './deviceLocale';
 import { createFiles } from './files';
+import { createMicrophone } from './microphone';
+import { createMicrophonePermission } from './microphonePermission';
 import { createStorage } from './storage';
 import { systemClock } from './systemClock';
 
@@ -20,6 +22,8 @@ export const createPhoneServices = (): Services => ({
   billing: createBilling(),
   connectivity: createConnectivity(),
   files: createFiles(),
+  microphone: createMicrophone(),
+  microphonePermission: createMicrophonePermission(),
   clock: systemClock,
   keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
   deviceLocale,

@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { AudioOutput } from './audioOutput';
 import type { Billing, Connectivity } from './billing';
 import type { Files } from './files';
+import type { Microphone, MicrophonePermission } from './microphone';
 
 export type KeyValueStorage = {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
@@ -43,6 +44,8 @@ export type Services = {
   billing: Billing;
   connectivity: Connectivity;
   files: Files;
+  microphone: Microphone;
+  microphonePermission: MicrophonePermission;
   clock: Clock;
   keepAwake: KeepAwake;
   deviceLocale: DeviceLocale;
