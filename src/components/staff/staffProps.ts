@@ -1,5 +1,6 @@
 import type { SharedValue } from 'react-native-reanimated';
 
+import type { StaffLayoutOptions } from '@/domain/notation/layoutTypes';
 import type { SpelledPitch } from '@/types/pitch';
 import type { Music } from '@/types/song';
 
@@ -13,23 +14,17 @@ export type StaffPosition = {
   eventIndex: number | null;
 };
 
-export type StaffProps = {
+export type StaffProps = Pick<
+  StaffLayoutOptions,
+  | 'transpose'
+  | 'visibleLineCount'
+  | 'ending'
+  | 'hidesTimeSignature'
+  | 'isSingleLine'
+  | 'firstMeasureNumber'
+> & {
   /** Must keep its identity between renders: a new object is engraved again. */
   music: Music;
-  /** Omitted, the music is engraved as stored, without an octave shift. */
-  transpose?: number;
-  visibleLineCount: number;
-  /**
-   * `final` (default) ends with a final barline and `continued` with a plain
-   * one. `open` is for music being written: it keeps room for the rest of an
-   * incomplete measure and does not shrink to fit more measures.
-   */
-  ending?: 'final' | 'continued' | 'open';
-  hidesTimeSignature?: boolean;
-  /** Spreads all measures over one line. */
-  isSingleLine?: boolean;
-  /** Number of `music.measures[0]`. When given, lines show measure numbers. */
-  firstMeasureNumber?: number;
 
   highlightedEventIndex?: number | null;
   /** Selects the accessibility label "Current note" (default) or "Selected note". */

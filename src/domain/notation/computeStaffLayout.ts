@@ -1,0 +1,145 @@
+import type { Music } from '@/types/song';
+import { clamp } from '@/utils/clamp';
+
+import { assignBeamGroups } from './beamGroups';
+import { buildColumns, type Column } from './columns';
+import { engraveLines, MARGIN_DP, type Score } from './engraveLines';
+import type {
+  EngravedLine,
+  StaffLayout,
+  StaffLayoutOptions,
+  StaffLine,
+} from './layoutTypes';
+import { HEAD_HALF_WIDTH, type StaffScale } from './metrics';
+import { measureColumn } from './noteGeometry';
+import { engraveHeader } from './signatures';
+import {
+  estimateLineBounds,
+  getRowHeightDp,
+  listStaffScales,
+  ROW_PADDING_DP,
+} from './staffSize';
+import { METERS } from '../music/ticks';
+import { getWrittenKey, type Key } from '../theory/keys';
+
+const buildScore = (
+  music: Music,
+  key: Key,
+  options: StaffLayoutOptions,
+): Score => {
+  const meter = METERS[music.timeSig];
+  const columns = buildColumns(music, key, options);
+  assignBeamGroups(columns, meter);
+  return {
+    columns,
+    geometries: columns.map(measureColumn),
+    meter,
+    firstHeader: engraveHeader(
+      key.fifths,
+      options.hidesTimeSignature ? null : music.timeSig,
+    ),
+    header: engraveHeader(key.fifths, null),
+    options: { ...options, ending: options.ending ?? 'final' },
+  };
+};
+
+const engraveAtFittingScale = (
+  score: Score,
+  rowHeightDp: number,
+): { scale: StaffScale; lines: EngravedLine[]; tallestLineDp: number } => {
+  const scales = listStaffScales(score);
+  for (let index = 0; ; index++) {
+    const scale = scales[index];
+    const lines = engraveLines(score, scale);
+    const tallestLineDp = lines.reduce(
+      (heightDp, line) => Math.max(heightDp, getRowHeightDp(line, scale)),
+      0,
+    );
+    if (tallestLineDp <= rowHeightDp || index === scales.length - 1) {
+      return { scale, lines, tallestLineDp };
+    }
+  }
+};
+
+/** Spaces the staves evenly, and moves one only if its notes would leave its row. */
+const positionLines = (
+  lines: readonly EngravedLine[],
+  scale: StaffScale,
+  lineHeightDp: number,
+): StaffLine[] => {
+  const { spaceDp } = scale;
+  const { top, bottom } = estimateLineBounds(scale);
+  const centeredTopDp = (lineHeightDp - (top + bottom) * spaceDp) / 2;
+  return lines.map(line => ({
+    ...line,
+    staffTopDp: clamp(
+      centeredTopDp,
+      ROW_PADDING_DP - line.top * spaceDp,
+      lineHeightDp - ROW_PADDING_DP - line.bottom * spaceDp,
+    ),
+  }));
+};
+
+const listEventLineIndexes = (lines: readonly EngravedLine[]): number[] => {
+  const lineIndexes: number[] = [];
+  lines.forEach((line, lineIndex) => {
+    for (const note of line.notes) {
+      lineIndexes[note.eventIndex] ??= lineIndex;
+    }
+  });
+  return lineIndexes;
+};
+
+/** The cursor stands on the blank after the last event, or else before the last barline. */
+const locateCursor = (
+  columns: readonly Column[],
+  lines: readonly EngravedLine[],
+): StaffLayout['cursor'] => {
+  let columnIndex = columns.length;
+  while (columnIndex > 0 && !columns[columnIndex - 1].value) {
+    columnIndex -= 1;
+  }
+  const isAtEnd = columnIndex === columns.length;
+  const { startTick } = columns[isAtEnd ? columnIndex - 1 : columnIndex];
+  const lineIndex = lines.findIndex(
+    ({ playheadTicks }) => startTick < playheadTicks[playheadTicks.length - 1],
+  );
+  const { playheadTicks, playheadXs } = lines[lineIndex];
+  const x = isAtEnd
+    ? playheadXs[playheadXs.length - 1] - HEAD_HALF_WIDTH
+    : playheadXs[playheadTicks.indexOf(startTick)];
+  return { lineIndex, x };
+};
+
+/** Engraves `music` into lines that fit a viewport. */
+export const computeStaffLayout = (
+  music: Music,
+  options: StaffLayoutOptions,
+): StaffLayout => {
+  const key = getWrittenKey(music, options.transpose ?? 0);
+  const score = buildScore(music, key, options);
+  const rowHeightDp = options.heightDp / options.visibleLineCount;
+  const { scale, lines, tallestLineDp } = engraveAtFittingScale(
+    score,
+    rowHeightDp,
+  );
+
+  const visibleLineCount =
+    tallestLineDp <= rowHeightDp
+      ? options.visibleLineCount
+      : Math.max(1, Math.floor(options.heightDp / tallestLineDp));
+  const lineHeightDp = Math.max(
+    tallestLineDp,
+    options.heightDp / visibleLineCount,
+  );
+  return {
+    spaceDp: scale.spaceDp,
+    marginDp: MARGIN_DP,
+    lineHeightDp,
+    visibleLineCount,
+    lines: positionLines(lines, scale, lineHeightDp),
+    eventLineIndexes: listEventLineIndexes(lines),
+    cursor: locateCursor(score.columns, lines),
+    key,
+  };
+};
