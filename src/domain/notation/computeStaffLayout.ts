@@ -10,7 +10,12 @@ import type {
   StaffLayoutOptions,
   StaffLine,
 } from './layoutTypes';
-import { HEAD_HALF_WIDTH, type StaffScale } from './metrics';
+import {
+  CREDIT_METER_GAP_DP,
+  CREDIT_METER_HEIGHT_DP,
+  HEAD_HALF_WIDTH,
+  type StaffScale,
+} from './metrics';
 import { measureColumn } from './noteGeometry';
 import { engraveHeader } from './signatures';
 import {
@@ -69,7 +74,13 @@ const positionLines = (
 ): StaffLine[] => {
   const { spaceDp } = scale;
   const { top, bottom } = estimateLineBounds(scale);
-  const centeredTopDp = (lineHeightDp - (top + bottom) * spaceDp) / 2;
+  // The credit meter is usually absent, so it does not count as visible height.
+  const centeredTopDp =
+    (lineHeightDp -
+      (top + bottom) * spaceDp +
+      CREDIT_METER_GAP_DP +
+      CREDIT_METER_HEIGHT_DP) /
+    2;
   return lines.map(line => ({
     ...line,
     staffTopDp: clamp(
