@@ -1,15 +1,13 @@
 import moment from 'moment';
 
+import { FREE_SONG_IDS } from '@/catalog/catalog';
 import { getLocalDate } from '@/domain/progress/localDate';
 import {
   addNoteOutcomes,
   NO_NOTE_ACCURACY,
 } from '@/domain/progress/noteAccuracy';
 import { mergeHistoryArchive } from '@/services/history/historyArchive';
-import {
-  FREE_SONG_IDS,
-  readHistorySummary,
-} from '@/services/history/historyRepository';
+import { readHistorySummary } from '@/services/history/historyRepository';
 import { createRecordStore } from '@/services/storage/recordStore';
 import type { Attempt, NoteOutcome } from '@/types/attempt';
 import type { KeyValueStorage } from '@/types/services';

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { FREE_SONG_IDS } from '@/catalog/catalog';
 import {
   BADGE_IDS,
   computeBadgeMetrics,
@@ -42,16 +43,6 @@ import {
 } from './historySchemas';
 import { getValueOr } from '../storage/recordFormat';
 import type { RecordReader, Transaction } from '../storage/recordStore';
-
-export const FREE_SONG_IDS = [
-  'major-c',
-  'major-g',
-  'major-f',
-  'major-d',
-  'major-b-flat',
-  'major-a',
-  'major-e-flat',
-];
 
 const TOTALS_KEY = 'history/totals';
 const NOTE_ACCURACY_KEY = 'history/noteAccuracy';

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Flame from 'lucide-react-native/icons/flame';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { BrassMedal } from '@/components/BrassMedal';
+import { GradientFill } from '@/components/GradientFill';
+import { Panel } from '@/components/Panel';
+import { useHistory } from '@/store/HistoryContext';
+import { SPACING } from '@/theme/theme';
+
+export const StreakCard = (): ReactNode => {
+  const { t } = useTranslation('progress');
+  const { currentStreakDays, totals } = useHistory();
+  const hasStreak = currentStreakDays > 0;
+  return (
+    <Panel style={styles.card}>
+      <GradientFill />
+      <BrassMedal icon={Flame} size={52} muted={!hasStreak} />
+      <View accessible style={styles.current}>
+        <AppText variant="metric">
+          {t('streak.days', { count: currentStreakDays })}
+        </AppText>
+        <AppText variant="secondary" color="textMuted">
+          {t(hasStreak ? 'streak.current' : 'streak.start')}
+        </AppText>
+      </View>
+      <View accessible style={styles.longest}>
+        <AppText variant="metric">{totals.streaks.longestDays}</AppText>
+        <AppText variant="secondary" color="textMuted">
+          {t('streak.longest')}
+        </AppText>
+      </View>
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  current: { flex: 1 },
+  longest: { maxWidth: '40%', alignItems: 'flex-end' },
+});
