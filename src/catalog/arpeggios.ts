@@ -1,4 +1,4 @@
-import { defineKeyedExercise } from './exercise';
+import { createExerciseFactory } from './exercise';
 import type { Pattern } from './pattern';
 import { MAJOR_TONICS, MINOR_TONICS } from './tonics';
 
@@ -87,26 +87,24 @@ const DOMINANT_ROOTS = [
 const DIMINISHED_ROOTS = ['G#3', 'D#4', 'C#4', 'A#3', 'F#3', 'B3'];
 
 export const ARPEGGIOS = [
-  ...MAJOR_TONICS.map(tonic =>
-    defineKeyedExercise('major-arpeggio', 'majorArpeggio', MAJOR, tonic),
+  ...MAJOR_TONICS.map(
+    createExerciseFactory('major-arpeggio', 'majorArpeggio', MAJOR),
   ),
-  ...MINOR_TONICS.map(tonic =>
-    defineKeyedExercise('minor-arpeggio', 'minorArpeggio', MINOR, tonic),
+  ...MINOR_TONICS.map(
+    createExerciseFactory('minor-arpeggio', 'minorArpeggio', MINOR),
   ),
-  ...DOMINANT_ROOTS.map(root =>
-    defineKeyedExercise(
+  ...DOMINANT_ROOTS.map(
+    createExerciseFactory(
       'dominant-seventh',
       'dominantSeventh',
       DOMINANT_SEVENTH,
-      root,
     ),
   ),
-  ...DIMINISHED_ROOTS.map(root =>
-    defineKeyedExercise(
+  ...DIMINISHED_ROOTS.map(
+    createExerciseFactory(
       'diminished-seventh',
       'diminishedSeventh',
       DIMINISHED_SEVENTH,
-      root,
     ),
   ),
 ];

@@ -27,14 +27,11 @@ const formatPitchId = (pitchName: string): string =>
     .replace(/\d/, '')
     .toLowerCase();
 
-/** `pattern` starting on the written `pitchName`, which its title names. */
-export const defineKeyedExercise = (
-  idPrefix: string,
-  titleKey: TitleKey,
-  pattern: Pattern,
-  pitchName: string,
-): Exercise => ({
-  id: `${idPrefix}-${formatPitchId(pitchName)}`,
-  titleTemplate: { key: titleKey, tonic: parsePitchClass(pitchName) },
-  buildMusic: () => buildPatternMusic(pattern, parsePitch(pitchName)),
-});
+/** Each exercise is `pattern` from the written `pitchName`, which its title names. */
+export const createExerciseFactory =
+  (idPrefix: string, titleKey: TitleKey, pattern: Pattern) =>
+  (pitchName: string): Exercise => ({
+    id: `${idPrefix}-${formatPitchId(pitchName)}`,
+    titleTemplate: { key: titleKey, tonic: parsePitchClass(pitchName) },
+    buildMusic: () => buildPatternMusic(pattern, parsePitch(pitchName)),
+  });

@@ -1,4 +1,4 @@
-import { defineKeyedExercise, type Exercise } from './exercise';
+import { createExerciseFactory } from './exercise';
 import type { Pattern } from './pattern';
 import {
   ADVANCED_MAJOR_TONICS,
@@ -57,22 +57,16 @@ const TWO_OCTAVES: Pattern = {
 /** The keys in which two octaves fit between F♯3 and C6. */
 const TWO_OCTAVE_TONICS = ['C4', 'G3', 'Bb3', 'A3', 'Ab3', 'B3', 'F#3'];
 
-const defineScale = (tonic: string): Exercise =>
-  defineKeyedExercise('major', 'major', ONE_OCTAVE, tonic);
+const defineScale = createExerciseFactory('major', 'major', ONE_OCTAVE);
 
 export const MAJOR_SCALES = BASIC_MAJOR_TONICS.map(defineScale);
 
 export const ADVANCED_MAJORS = [
   ...ADVANCED_MAJOR_TONICS.map(defineScale),
-  ...MAJOR_TONICS.map(tonic =>
-    defineKeyedExercise('major-thirds', 'majorThirds', THIRDS, tonic),
+  ...MAJOR_TONICS.map(
+    createExerciseFactory('major-thirds', 'majorThirds', THIRDS),
   ),
-  ...TWO_OCTAVE_TONICS.map(tonic =>
-    defineKeyedExercise(
-      'major-two-octaves',
-      'majorTwoOctaves',
-      TWO_OCTAVES,
-      tonic,
-    ),
+  ...TWO_OCTAVE_TONICS.map(
+    createExerciseFactory('major-two-octaves', 'majorTwoOctaves', TWO_OCTAVES),
   ),
 ];

@@ -1,4 +1,4 @@
-import { defineKeyedExercise } from './exercise';
+import { createExerciseFactory } from './exercise';
 import type { Pattern } from './pattern';
 import { MINOR_TONICS } from './tonics';
 
@@ -47,8 +47,12 @@ const MELODIC: Pattern = {
   ],
 };
 
-export const MINOR_SCALES = MINOR_TONICS.flatMap(tonic => [
-  defineKeyedExercise('natural-minor', 'naturalMinor', NATURAL, tonic),
-  defineKeyedExercise('harmonic-minor', 'harmonicMinor', HARMONIC, tonic),
-  defineKeyedExercise('melodic-minor', 'melodicMinor', MELODIC, tonic),
-]);
+const SCALE_FACTORIES = [
+  createExerciseFactory('natural-minor', 'naturalMinor', NATURAL),
+  createExerciseFactory('harmonic-minor', 'harmonicMinor', HARMONIC),
+  createExerciseFactory('melodic-minor', 'melodicMinor', MELODIC),
+];
+
+export const MINOR_SCALES = MINOR_TONICS.flatMap(tonic =>
+  SCALE_FACTORIES.map(defineScale => defineScale(tonic)),
+);

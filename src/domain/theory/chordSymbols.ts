@@ -5,7 +5,7 @@ import type { SpelledPitchClass } from '@/types/pitch';
 import { getFifthsIndex, spellFifthsIndex } from './lineOfFifths';
 import { STEP_LETTERS } from './pitch';
 
-export type ChordQuality = {
+type ChordQuality = {
   /** Normalized ASCII suffix, such as `m7b5`; empty for a major triad. */
   suffix: string;
   /** Chord tones above the root, in ascending order from 0. */
@@ -72,7 +72,7 @@ export const parseChordSymbol = (symbol: string): ParsedChord | null => {
 };
 
 /** The ASCII name that a stored chord symbol uses: `Bb`, `F#`. */
-export const serializeNoteName = (pitchClass: SpelledPitchClass): string =>
+const serializeNoteName = (pitchClass: SpelledPitchClass): string =>
   STEP_LETTERS[pitchClass.step] +
   (pitchClass.alteration < 0 ? 'b' : '#').repeat(
     Math.abs(pitchClass.alteration),
