@@ -27,3 +27,6 @@ export const buildFileLibrary = (name, titles) => ({
   name,
   songs: titles.map(title => buildFileSong({ title })),
 });
+
+export const buildSongContent = (overrides = {}) =>
+  buildFileSong({ defaultTranspose: 0, openingKey: 'easiest', ...overrides });

@@ -1,21 +1,21 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { EditContext } from '@/services/library/libraryEdits';
+import type { LibraryEdit } from '@/services/library/libraryEdits';
 import { useLibraries } from '@/store/LibraryContext';
 import { useShowToast } from '@/store/ToastContext';
 
-type LibraryEdit = {
+type LibraryEditRunner = {
   isSaving: boolean;
   /** Calls `onSaved` after the commit. A failure shows a toast; a call during a save is ignored. */
   runEdit: <Result>(
-    edit: (context: EditContext) => Result | Promise<Result>,
+    edit: LibraryEdit<Result>,
     onSaved: (result: Result) => void,
   ) => Promise<void>;
 };
 
 /** An edit that the user starts with a button and can repeat after a failure. */
-export const useLibraryEdit = (): LibraryEdit => {
+export const useLibraryEdit = (): LibraryEditRunner => {
   const { t } = useTranslation('library');
   const { editLibraries } = useLibraries();
   const showToast = useShowToast();
@@ -23,7 +23,7 @@ export const useLibraryEdit = (): LibraryEdit => {
   // A second press can arrive before `isSaving` is rendered.
   const isSavingRef = useRef(false);
 
-  const runEdit: LibraryEdit['runEdit'] = async (edit, onSaved) => {
+  const runEdit: LibraryEditRunner['runEdit'] = async (edit, onSaved) => {
     if (isSavingRef.current) {
       return;
     }

@@ -14,8 +14,9 @@ import {
 } from '@/catalog/catalog';
 import {
   findUserLibrary,
+  runLibraryEdit,
   saveSong,
-  type EditContext,
+  type LibraryEdit,
 } from '@/services/library/libraryEdits';
 import {
   listSongIds,
@@ -33,9 +34,7 @@ import { useStorage, useStoredState } from './StorageContext';
 import { useRequiredContext } from './useRequiredContext';
 
 /** Runs `edit` in one transaction, then updates the lists. Rejects on a failed write. */
-type EditLibraries = <Result>(
-  edit: (context: EditContext) => Result | Promise<Result>,
-) => Promise<Result>;
+type EditLibraries = <Result>(edit: LibraryEdit<Result>) => Promise<Result>;
 
 type LibraryQueries = {
   builtInLibraries: readonly Library[];
@@ -81,18 +80,9 @@ export const LibraryProvider = ({ children }: PropsWithChildren): ReactNode => {
 
   const editLibraries = useCallback<EditLibraries>(
     async edit => {
-      const { result, editedIndex } = await recordStore.runTransaction(
-        async transaction => ({
-          result: await edit({
-            transaction,
-            index: await readLibraryIndex(transaction),
-            timestamp: clock.getDate().toISOString(),
-          }),
-          editedIndex: await readLibraryIndex(transaction),
-        }),
-      );
-      setIndex(editedIndex);
-      return result;
+      const edited = await runLibraryEdit(recordStore, clock.getDate(), edit);
+      setIndex(edited.index);
+      return edited.result;
     },
     [clock, recordStore, setIndex],
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLibraryEdit } from '@/hooks/useLibraryEdit';
-import type { EditContext } from '@/services/library/libraryEdits';
+import type { LibraryEdit } from '@/services/library/libraryEdits';
 import { useHistory } from '@/store/HistoryContext';
 import { useRetryableSave } from '@/store/SaveFailureContext';
 import { useShowToast } from '@/store/ToastContext';
@@ -14,7 +14,7 @@ type DeletionSheetProps = {
   name: string;
   /** Says what will be deleted. */
   message: string;
-  deletion: (context: EditContext) => Promise<void>;
+  deletion: LibraryEdit<void>;
   onDeleted: () => void;
   onClose: () => void;
 };

@@ -15,12 +15,14 @@ type ListRowProps = {
   tile: LucideIcon | string;
   mutedTile?: boolean;
   title: string;
-  /** Muted facts on the title's line. */
-  titleDetails?: string[];
+  /** A muted fact after the title. */
+  titleDetail?: string;
+  /** An icon after the title. */
+  badge?: ReactNode;
   /** Facts on the second line. */
   details: string[];
-  /** What `trailing` conveys, for screen readers. */
-  statusLabel?: string;
+  /** What `badge` and `trailing` convey, for screen readers. */
+  statusLabels?: string[];
   trailing?: ReactNode;
   onPress: () => void;
   /** Adds a menu button, and a long-press accessibility action. */
@@ -36,9 +38,10 @@ export const ListRow = ({
   tile,
   mutedTile,
   title,
-  titleDetails = [],
+  titleDetail,
+  badge,
   details,
-  statusLabel,
+  statusLabels = [],
   trailing,
   onPress,
   onOpenMenu,
@@ -48,7 +51,7 @@ export const ListRow = ({
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={[title, ...titleDetails, ...details, statusLabel]
+        aria-label={[title, titleDetail, ...details, ...statusLabels]
           .filter(Boolean)
           .join(', ')}
         accessibilityActions={
@@ -59,20 +62,21 @@ export const ListRow = ({
         style={[styles.main, !onOpenMenu && styles.mainWithoutMenu]}
       >
         <IconTile content={tile} muted={mutedTile} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, !trailing && styles.wideTexts]}>
           <View style={styles.titleLine}>
             <AppText variant="strong" style={styles.title}>
               {title}
             </AppText>
-            {titleDetails.length > 0 && (
+            {titleDetail !== undefined && (
               <AppText
                 variant="secondary"
                 color="textMuted"
                 style={styles.title}
               >
-                {joinDetails(titleDetails)}
+                {titleDetail}
               </AppText>
             )}
+            {badge ? <View style={styles.badge}>{badge}</View> : null}
           </View>
           <AppText variant="secondary" color="textMuted">
             {joinDetails(details)}
@@ -104,6 +108,9 @@ const styles = StyleSheet.create({
   },
   mainWithoutMenu: { paddingRight: SPACING.lg },
   texts: { flex: 1, gap: 1 },
+  // Uses the blank margin of the menu button, so that a song's stats fit one line.
+  wideTexts: { marginRight: -SPACING.md },
+  badge: { alignSelf: 'center' },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,10 +2,10 @@ import { MAX_LIBRARY_NAME_LENGTH, MAX_TITLE_LENGTH } from '../limits';
 
 export type NameProblem = 'missing' | 'tooLong';
 
-/** Makes `text` one trimmed line in composed form, so that equal names compare equal. */
+/** Makes `text` one trimmed line in composed form, with ordinary spaces, so that equal names compare equal. */
 export const normalizeName = (text: string): string =>
   text
-    .replace(/[\u0000-\u001f]+/g, ' ')
+    .replace(/[\u0000-\u001f\u00a0]+/g, ' ')
     .trim()
     .normalize('NFC');
 

@@ -41,7 +41,7 @@ const parseEnvelope = (text: string): Envelope | SongFileProblem => {
   }
   const json = v.safeParse(jsonSchema, text);
   if (!json.success) {
-    return { code: 'notJson' };
+    return { code: text.trim() === '' ? 'empty' : 'notJson' };
   }
   const root = json.output;
   if (!v.is(rootSchema, root)) {

@@ -27,6 +27,7 @@ export type SongFileProblem =
   | {
       code:
         | 'tooLarge'
+        | 'empty'
         | 'notUtf8'
         | 'notJson'
         | 'notSongOrLibrary'

@@ -28,7 +28,7 @@ export const AddRow = ({
       tile={icon}
       title={title}
       details={[hint]}
-      statusLabel={tierLabel}
+      statusLabels={tierLabel ? [tierLabel] : []}
       trailing={tierLabel ? <Pill label={tierLabel} /> : null}
       onPress={onPress}
     />

@@ -53,7 +53,7 @@ export const LibraryRow = ({
         t('songCount', { count }),
         ...(tier === 'free' && !isLocked ? [t('free')] : []),
       ]}
-      statusLabel={isLocked ? t('locked') : undefined}
+      statusLabels={isLocked ? [t('locked')] : []}
       trailing={
         <>
           {isLocked && <AppIcon icon={Lock} color="textMuted" size={16} />}

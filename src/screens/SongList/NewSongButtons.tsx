@@ -49,7 +49,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.sm,
-    paddingBottom: SPACING.md,
   },
   button: { flexGrow: 1 },
 });

@@ -14,6 +14,7 @@ import { RowGroupItem } from '@/components/RowGroup';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { StateMessage } from '@/components/StateMessage';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
 import { useSongImport } from '@/hooks/useSongImport';
 import { useLibraries } from '@/store/LibraryContext';
@@ -43,6 +44,7 @@ export const SongListScreen = ({
   const { progress, pickAndImport } = useSongImport();
   const { openSongMenu, songSheet } = useSongMenu();
   const { openLibraryMenu, librarySheet } = useLibraryMenu(navigation.goBack);
+  const isLandscape = useIsLandscape();
   const library = getLibrary(libraryId);
   const songs = useMemo(
     () => listSongSummaries(libraryId),
@@ -54,12 +56,14 @@ export const SongListScreen = ({
     return <ScreenLayout />;
   }
 
-  const newSongButtons = !library.builtIn && (
+  const hasSongs = songs.length > 0;
+  const newSongButtons = library.builtIn ? null : (
     <NewSongButtons libraryId={libraryId} />
   );
   return (
     <ScreenLayout
       scrolls={false}
+      footer={hasSongs && !isLandscape && newSongButtons}
       header={
         <ScreenHeader
           title={getLibraryName(library)}
@@ -92,7 +96,8 @@ export const SongListScreen = ({
         data={songs}
         initialNumToRender={INITIAL_ROW_COUNT}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={songs.length > 0 ? <>{newSongButtons}</> : null}
+        ListHeaderComponent={hasSongs && isLandscape ? newSongButtons : null}
+        ListHeaderComponentStyle={styles.listHeader}
         ListEmptyComponent={
           <StateMessage
             icon={ListMusic}
@@ -117,4 +122,5 @@ export const SongListScreen = ({
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingBottom: SPACING.xl },
+  listHeader: { paddingBottom: SPACING.md },
 });

@@ -27,8 +27,10 @@ const SongRowContent = ({ song, onOpenMenu }: SongRowProps): ReactNode => {
   const { defaultTranspose } = song;
   const isLocked = !canPlay(song);
   const hasCleanRun = stats !== null && stats.cleanRunCount > 0;
-  const concertKey = labels.formatConcertKey(song, defaultTranspose);
-  const titleNamesKey = song.titleTemplate?.tonic !== undefined;
+  // A title such as "D major" already names the written key.
+  const keyLabel = song.titleTemplate?.tonic
+    ? labels.formatConcertKey(song, defaultTranspose)
+    : labels.formatWrittenKey(song, defaultTranspose);
   const hasMenu = !isLocked || stats !== null || song.source !== 'builtin';
   const tierLabel = isLocked ? getRequiredTierLabel('playSong') : undefined;
 
@@ -38,29 +40,23 @@ const SongRowContent = ({ song, onOpenMenu }: SongRowProps): ReactNode => {
         t('average', { score: formatPercent(stats.averagePct) }),
         t('attemptCount', { count: stats.attemptCount }),
       ]
-    : [tierLabel ?? t('notPlayed')];
-
-  const status = isLocked
-    ? ({ icon: Lock, color: 'textMuted', label: t('locked') } as const)
-    : hasCleanRun
-      ? ({ icon: BadgeCheck, color: 'correct', label: t('cleanRun') } as const)
-      : null;
+    : [keyLabel, tierLabel ?? t('notPlayed')];
 
   return (
     <ListRow
       tile={labels.formatNote(getWrittenKey(song, defaultTranspose).tonic)}
       mutedTile={isLocked}
       title={labels.getSongTitle(song)}
-      titleDetails={
-        titleNamesKey
-          ? [concertKey]
-          : [labels.formatWrittenKey(song, defaultTranspose), concertKey]
-      }
+      titleDetail={stats ? keyLabel : undefined}
       details={details}
-      statusLabel={status?.label}
-      trailing={
-        status && <AppIcon icon={status.icon} color={status.color} size={18} />
+      statusLabels={[
+        ...(hasCleanRun ? [t('cleanRun')] : []),
+        ...(isLocked ? [t('locked')] : []),
+      ]}
+      badge={
+        hasCleanRun && <AppIcon icon={BadgeCheck} color="correct" size={16} />
       }
+      trailing={isLocked && <AppIcon icon={Lock} color="textMuted" size={18} />}
       onPress={() => openSong(song)}
       onOpenMenu={hasMenu ? () => onOpenMenu(song) : undefined}
     />

@@ -9,10 +9,11 @@ import type { Library, Song } from '@/types/song';
 import {
   buildUserLibrary,
   getNextSortOrder,
+  readLibraryIndex,
   writeLibrary,
   writeSong,
 } from './libraryRepository';
-import type { Transaction } from '../storage/recordStore';
+import type { RecordStore, Transaction } from '../storage/recordStore';
 
 /** The library that the app creates for a song that has no other destination. */
 const IMPORTED_LIBRARY_ID = 'imported';
@@ -24,6 +25,25 @@ export type EditContext = {
   /** ISO 8601. */
   timestamp: string;
 };
+
+export type LibraryEdit<Result> = (
+  context: EditContext,
+) => Result | Promise<Result>;
+
+/** Commits `edit` atomically, and returns its result with the index that it leaves. */
+export const runLibraryEdit = <Result>(
+  recordStore: RecordStore,
+  date: Date,
+  edit: LibraryEdit<Result>,
+): Promise<{ result: Result; index: LibraryIndex }> =>
+  recordStore.runTransaction(async transaction => {
+    const result = await edit({
+      transaction,
+      index: await readLibraryIndex(transaction),
+      timestamp: date.toISOString(),
+    });
+    return { result, index: await readLibraryIndex(transaction) };
+  });
 
 export const findUserLibrary = (
   index: LibraryIndex,
