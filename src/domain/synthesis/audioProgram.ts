@@ -1,12 +1,20 @@
+import { MAX_LATENCY_OFFSET_MS } from '@/domain/limits';
 import type { Timeline, TimelineClick } from '@/types/timeline';
 
-import { renderCountIn, renderPass, type SoundSettings } from './mixer';
+import {
+  renderCountIn,
+  renderPass,
+  renderSilence,
+  type SoundSettings,
+} from './mixer';
 import { convertMsToSamples, convertSamplesToMs, encodeSamples } from './wav';
 
 /** Lets the output device wake up and the clock lock before the first sound. */
 const LEAD_SILENCE_MS = 200;
-/** Covers touches delivered 300 ms late on top of the largest latency offset. */
-const SCORING_TAIL_MS = 750;
+/** Lets the end of the sound reach delayed headphones before the player is released. */
+const TAIL_MS = MAX_LATENCY_OFFSET_MS;
+/** After a count-in the pass is scored, and its last touches can arrive 300 ms late. */
+const SCORED_TAIL_MS = TAIL_MS + 350;
 /** The file outlasts the run, so a player that stops by itself was always interrupted. */
 const END_MARGIN_MS = 400;
 const MAX_LOOP_DURATION_MS = 5 * 60_000;
@@ -44,7 +52,7 @@ export const computeAudioLayout = (program: AudioProgram): AudioLayout => {
         ? Math.max(1, Math.floor(MAX_LOOP_DURATION_MS / passDurationMs))
         : passCount,
     tailSampleCount: convertMsToSamples(
-      (countIn ? SCORING_TAIL_MS : 0) + END_MARGIN_MS,
+      (countIn ? SCORED_TAIL_MS : TAIL_MS) + END_MARGIN_MS,
     ),
   };
 };
@@ -93,5 +101,5 @@ export function* encodeAudioProgram(
     yield* repeatedChunks;
   }
 
-  yield* encodeChunks([new Int16Array(layout.tailSampleCount)]);
+  yield* encodeChunks(renderSilence(layout.tailSampleCount));
 }

@@ -195,6 +195,9 @@ export const renderCountIn = (
     sampleCount,
   );
 
+export const renderSilence = (sampleCount: number): Iterable<Int16Array> =>
+  mixVoices([], sampleCount);
+
 /** Renders one melody note alone. */
 export const renderNote = (
   concertMidi: number,

@@ -103,13 +103,22 @@ export class NotePlayer {
       encodeChunks(renderNote(note.concertMidi, durationMs, this.sound)),
       convertMsToSamples(durationMs),
     );
-    const player = wavWrite.file.then(file => file.loadPlayer());
+    let loadedPlayer: AudioPlayer | null = null;
+    let isReleased = false;
+    const player = wavWrite.file.then(async file => {
+      loadedPlayer = await file.loadPlayer();
+      if (isReleased) {
+        loadedPlayer.release();
+      }
+      return loadedPlayer;
+    });
     // A failure is reported by `play`, and only if the note is played.
-    const settledPlayer = player.catch(() => null);
+    player.catch(() => undefined);
     return {
       player,
       release: () => {
-        settledPlayer.then(loadedPlayer => loadedPlayer?.release());
+        isReleased = true;
+        loadedPlayer?.release();
         wavWrite.discard();
       },
     };

@@ -65,9 +65,9 @@ export class PlaybackController {
       this.setState({ status: 'starting' });
       this.debounce(() => this.startRun(program));
     } else if (program.preload && isFirstProgram) {
-      this.getWavWrite(program);
+      this.prepareFile(program);
     } else if (program.preload) {
-      this.debounce(() => this.getWavWrite(program));
+      this.debounce(() => this.prepareFile(program));
     }
   }
 
@@ -105,8 +105,9 @@ export class PlaybackController {
     this.services.keepAwake.activate();
     this.setState({ status: 'starting' });
     request.cancelTimers = this.reportProgress();
+    const isFileReused = this.wavWrite !== null;
     try {
-      const file = await this.getWavWrite(program).file;
+      const file = await this.prepareFile(program).file;
       if (request !== this.activeRequest) {
         return;
       }
@@ -117,9 +118,14 @@ export class PlaybackController {
         player.release();
       }
     } catch {
-      if (request === this.activeRequest) {
-        // The system may have emptied the cache, so the next start renders again.
-        this.discardFile();
+      if (request !== this.activeRequest) {
+        return;
+      }
+      this.discardFile();
+      if (isFileReused) {
+        // The preload failed, or the system has emptied the cache since.
+        this.startRun(program);
+      } else {
         this.end('failed');
       }
     }
@@ -162,28 +168,20 @@ export class PlaybackController {
     return () => clearTimeout(timer);
   }
 
-  private getWavWrite(program: PlaybackProgram): WavWrite {
-    if (this.wavWrite) {
-      return this.wavWrite;
+  private prepareFile(program: PlaybackProgram): WavWrite {
+    if (!this.wavWrite) {
+      const layout = computeAudioLayout(program);
+      this.writeProgress = 0;
+      this.wavWrite = writeWavFile(
+        this.services.audioOutput,
+        encodeAudioProgram(program, layout),
+        getFileSampleCount(layout),
+        fraction => {
+          this.writeProgress = fraction;
+        },
+      );
     }
-    const layout = computeAudioLayout(program);
-    const wavWrite = writeWavFile(
-      this.services.audioOutput,
-      encodeAudioProgram(program, layout),
-      getFileSampleCount(layout),
-      fraction => {
-        this.writeProgress = fraction;
-      },
-    );
-    // A preload that failed is repeated by the next start.
-    wavWrite.file.catch(() => {
-      if (this.wavWrite === wavWrite) {
-        this.wavWrite = null;
-      }
-    });
-    this.wavWrite = wavWrite;
-    this.writeProgress = 0;
-    return wavWrite;
+    return this.wavWrite;
   }
 
   private discardFile(): void {
