@@ -1,8 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { parseSong } from '@/domain/songFile/parseSong';
+
 import { createFakeServices } from './createFakeServices';
+import { createLibraryStore } from './libraryStore';
 import { advanceTime, press, renderApp } from './renderApp';
+import { buildFileSong } from './songFiles';
 import { FakeBilling } from '../../dev/fakes/FakeBilling';
+import { seedSampleHistory } from '../../dev/sampleHistory';
 
 /** Matches the accessible name of the list row titled `title`. */
 export const matchRow = title =>
@@ -13,10 +18,38 @@ export const queryRow = title =>
 
 export const pressRow = title => press(matchRow(title));
 
+const createServices = tier => ({
+  ...createFakeServices(),
+  billing: new FakeBilling({ tier }),
+});
+
 export const launchWithTier = tier =>
-  renderApp({
-    services: { ...createFakeServices(), billing: new FakeBilling({ tier }) },
+  renderApp({ services: createServices(tier) });
+
+/**
+ * Launches with a user library "Warmups". Returns the services and the
+ * `songId` of its first song, which has `attemptCount` attempts.
+ */
+export const launchWithLibrary = async ({
+  tier = 'pro',
+  songs = ['One', 'Two'].map(title => buildFileSong({ title })),
+  attemptCount = 0,
+} = {}) => {
+  const services = createServices(tier);
+  const store = createLibraryStore(services.storage);
+  await store.storeFile({
+    libraryName: 'Warmups',
+    songs: songs.map(song => parseSong(song).content),
   });
+  const songId = (await store.readIndex()).songs[0].id;
+  if (attemptCount > 0) {
+    await seedSampleHistory(services.storage, attemptCount, new Date(), [
+      songId,
+    ]);
+  }
+  await renderApp({ services });
+  return { ...services, songId };
+};
 
 export const typeLibraryName = name =>
   act(async () =>

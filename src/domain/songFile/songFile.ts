@@ -15,7 +15,7 @@ const countMatches = (text: string, pattern: RegExp): number =>
   text.length - text.replace(pattern, '').length;
 
 /** In UTF-8, a code unit takes two bytes from U+0080 and three from U+0800; a surrogate pair takes four. */
-const countUtf8Bytes = (text: string): number =>
+export const countUtf8Bytes = (text: string): number =>
   text.length +
   countMatches(text, /[\u0080-\uffff]/g) +
   countMatches(text, /[\u0800-\ud7ff\ue000-\uffff]/g);
