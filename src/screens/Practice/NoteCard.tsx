@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+
+import { AppIcon } from '@/components/AppIcon';
+import { Touchable } from '@/components/Touchable';
+import { ValveDots } from '@/components/ValveDots';
+import {
+  getAcceptedValveMasks,
+  listValveNumbers,
+} from '@/domain/theory/fingerings';
+import { useMusicLabels } from '@/hooks/useMusicLabels';
+import { useStyles } from '@/hooks/useStyles';
+import type { Passage } from '@/services/practice/completedPass';
+import { useSettings } from '@/store/SettingsContext';
+import {
+  RADII,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+  type AppTheme,
+} from '@/theme/theme';
+import type { Mistake } from '@/types/scoring';
+
+import { SingleLineText } from './controls/SingleLineText';
+import {
+  joinPhrases,
+  useFormatEventName,
+  useFormatMistakeValves,
+} from './hooks/usePracticeLabels';
+
+type NoteCardProps = {
+  passage: Passage;
+  eventIndex: number;
+  mistake: Mistake | undefined;
+  onClose: () => void;
+};
+
+/** The valves of a tapped note or, after a miss, what went wrong. */
+export const NoteCard = ({
+  passage,
+  eventIndex,
+  mistake,
+  onClose,
+}: NoteCardProps): ReactNode => {
+  const { t } = useTranslation(['practice', 'common']);
+  const styles = useStyles(buildStyles);
+  const { formatValves } = useMusicLabels();
+  const formatEventName = useFormatEventName(passage);
+  const formatMistakeValves = useFormatMistakeValves();
+  const [valveMask] = getAcceptedValveMasks(
+    passage.timeline.events[eventIndex].writtenMidi,
+    useSettings().settings.selectedAlternates,
+  );
+  const valvesText =
+    valveMask === 0
+      ? t('note.open')
+      : t('note.valves', {
+          count: listValveNumbers(valveMask).length,
+          valves: formatValves(valveMask),
+        });
+
+  return (
+    <Touchable
+      aria-live="polite"
+      accessibilityHint={t('common:close')}
+      onPress={onClose}
+      style={styles.card}
+    >
+      <View style={styles.texts}>
+        <SingleLineText variant="strong" color={mistake ? 'missed' : 'text'}>
+          {joinPhrases(
+            formatEventName(eventIndex),
+            mistake ? t(`mistake.${mistake.kind}`) : null,
+          )}
+        </SingleLineText>
+        <SingleLineText variant="secondary" color="textMuted">
+          {mistake ? formatMistakeValves(mistake) : valvesText}
+        </SingleLineText>
+      </View>
+      {!mistake && <ValveDots valveMask={valveMask} size={24} />}
+      <AppIcon icon={X} color="textMuted" size={18} />
+    </Touchable>
+  );
+};
+
+const buildStyles = ({ colors }: AppTheme) =>
+  StyleSheet.create({
+    card: {
+      flex: 1,
+      height: TOUCH_TARGET_SIZE,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      paddingHorizontal: SPACING.md,
+      borderRadius: RADII.card,
+      backgroundColor: colors.accentTint,
+    },
+    texts: { flex: 1 },
+  });

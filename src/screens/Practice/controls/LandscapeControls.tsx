@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSettings } from '@/store/SettingsContext';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/theme';
+
+import type { BarProps } from './barProps';
+import { PassProgress, RunningScore, StatusPill } from './LiveStatus';
+import { SetupSteppers } from './SetupSteppers';
+import { TitleBlock } from './TitleBlock';
+import {
+  BackButton,
+  LoopButton,
+  OptionsButton,
+  PlayButton,
+  StatsButton,
+} from './TransportButtons';
+
+/** In a narrower area the title needs the Stats button's width. */
+const MIN_WIDTH_WITH_STATS = 420;
+
+/** Two rows beside the valves. */
+export const LandscapeControls = ({
+  title,
+  subtitle,
+  layout,
+  controls,
+  session,
+  noteCard,
+  onOpenStats,
+}: BarProps): ReactNode => {
+  const { leftHanded } = useSettings().settings;
+  const { isActive } = session;
+  const showsStats = !isActive && layout.controlsWidth >= MIN_WIDTH_WITH_STATS;
+  return (
+    <View
+      style={[
+        styles.controls,
+        { width: layout.controlsWidth },
+        leftHanded && styles.atRightEdge,
+      ]}
+    >
+      <View style={styles.row}>
+        <View style={styles.buttons}>
+          {!isActive && <BackButton />}
+          <PlayButton session={session} />
+          <LoopButton controls={controls} />
+          {!isActive && <OptionsButton session={session} />}
+        </View>
+        <TitleBlock title={title} subtitle={subtitle} />
+        {isActive && <RunningScore session={session} controls={controls} />}
+        {showsStats && onOpenStats && <StatsButton onPress={onOpenStats} />}
+      </View>
+      {isActive ? (
+        <View style={styles.row}>
+          <View style={styles.progress}>
+            <PassProgress session={session} controls={controls} />
+          </View>
+          <View style={styles.status}>
+            <StatusPill session={session} />
+          </View>
+        </View>
+      ) : (
+        <View style={styles.setupRow}>
+          {noteCard || (
+            <SetupSteppers controls={controls} arrangement="compact" />
+          )}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: { flex: 1, justifyContent: 'space-around' },
+  atRightEdge: { alignSelf: 'flex-end' },
+  row: {
+    height: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  setupRow: { height: TOUCH_TARGET_SIZE, flexDirection: 'row' },
+  buttons: { flexDirection: 'row', gap: SPACING.xs },
+  progress: { flex: 1 },
+  // Reserved, so that the bar keeps its length when the pill disappears.
+  status: { minWidth: 116, alignItems: 'flex-end' },
+});

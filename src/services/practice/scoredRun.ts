@@ -1,0 +1,180 @@
+import { reviewPass } from '@/domain/scoring/reviewPass';
+import { listScoringTargets } from '@/domain/scoring/scoreAttempt';
+import { computeCredit, getScoredWindow } from '@/domain/scoring/scoreNote';
+import { shiftValveChanges } from '@/domain/scoring/valveChanges';
+import type { PassReview, ValveChange } from '@/types/scoring';
+
+import {
+  checkSameProgress,
+  countStreak,
+  getCountInNumber,
+  MAX_DELIVERY_DELAY_MS,
+  updateLiveResults,
+} from './liveProgress';
+import {
+  checkIdle,
+  INITIAL_PROGRESS,
+  type Ramp,
+  type RunEndReason,
+  type RunOptions,
+  type RunProgress,
+  type StopRun,
+} from './run';
+import type { PlaybackRun } from '../playback/playbackRun';
+
+const MAX_UPDATE_INTERVAL_MS = 50;
+
+export type ScoredRunOptions = RunOptions & {
+  playback: Pick<PlaybackRun, 'passCount' | 'getPassStartMs'>;
+  /** How much later than the player reports it the sound is heard. */
+  latencyOffsetMs: number;
+  onPlayheadRamp: (ramp: Ramp) => void;
+  /** `elapsedMs` is the time since the pass began. */
+  onPassComplete: (review: PassReview, elapsedMs: number) => void;
+};
+
+/**
+ * Follows a playback and scores its passes. Timers decide only when a result is
+ * reported; the result itself depends on the touch timestamps alone.
+ */
+export const startScoredRun = (options: ScoredRunOptions): StopRun => {
+  const { timeline, playback, valveLog, clock, selectedAlternates } = options;
+  const targets = listScoringTargets(timeline, selectedAlternates);
+  let progress = INITIAL_PROGRESS;
+  let livePassIndex = 0;
+  let completedPassCount = 0;
+  let carriedStreakCount = 0;
+  let previousTimeMs = -Infinity;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isRunning = true;
+
+  const getHeardStartMs = (passIndex: number): number =>
+    playback.getPassStartMs(passIndex) + options.latencyOffsetMs;
+  const getPassTimeMs = (passIndex: number): number =>
+    clock.getMonotonicMs() - getHeardStartMs(passIndex);
+  const getPassChanges = (passIndex: number): ValveChange[] =>
+    shiftValveChanges(valveLog.getChanges(), -getHeardStartMs(passIndex));
+
+  const halt = (): void => {
+    isRunning = false;
+    clearTimeout(timer);
+    unsubscribe();
+  };
+
+  const endRun = (reason: RunEndReason): void => {
+    halt();
+    options.onEnd(reason);
+  };
+
+  /** Reports the oldest unreported pass if it ended at least `delayMs` ago. */
+  const completePass = (delayMs: number): PassReview | null => {
+    const passIndex = completedPassCount;
+    const timeMs = getPassTimeMs(passIndex);
+    if (
+      passIndex >= playback.passCount ||
+      timeMs < timeline.durationMs + delayMs
+    ) {
+      return null;
+    }
+    const changes = getPassChanges(passIndex);
+    const review = reviewPass(timeline, changes, selectedAlternates);
+    completedPassCount += 1;
+    valveLog.discardChangesBefore(getHeardStartMs(passIndex));
+    options.onPassComplete(review, timeMs);
+    return review;
+  };
+
+  const computeProgress = (timeMs: number): RunProgress => {
+    const results = updateLiveResults(
+      progress.results,
+      targets,
+      getPassChanges(livePassIndex),
+      { timeMs, previousTimeMs },
+    );
+    const isSounding = timeMs >= 0 && results.length < targets.length;
+    return {
+      countInNumber: getCountInNumber(timeline, timeMs),
+      eventIndex: isSounding ? results.length : null,
+      results,
+      streakCount: countStreak(results, carriedStreakCount),
+      isHintDue: false,
+    };
+  };
+
+  const enterNextPass = (): void => {
+    carriedStreakCount = computeProgress(timeline.durationMs).streakCount;
+    progress = INITIAL_PROGRESS;
+    livePassIndex += 1;
+  };
+
+  const reportPlayhead = (timeMs: number): void => {
+    const { startTick, tickDurationMs, durationMs } = timeline;
+    options.onPlayheadRamp({
+      from: startTick + timeMs / tickDurationMs,
+      to: startTick + durationMs / tickDurationMs,
+      durationMs: Math.max(0, durationMs - timeMs),
+    });
+  };
+
+  /** The ramp ends at the credit that the note gets if the held mask stays. */
+  const reportCredit = (): void => {
+    if (progress.eventIndex === null) {
+      return;
+    }
+    const target = targets[progress.eventIndex];
+    const changes = getPassChanges(livePassIndex);
+    const timeMs = getPassTimeMs(livePassIndex);
+    options.onCreditRamp({
+      from: computeCredit(target, changes, timeMs),
+      to: computeCredit(target, changes),
+      durationMs: Math.max(0, getScoredWindow(target).endMs - timeMs),
+    });
+  };
+
+  /** Returns the time until the highlight moves next. */
+  const updateProgress = (): number => {
+    while (
+      livePassIndex + 1 < playback.passCount &&
+      getPassTimeMs(livePassIndex + 1) >= 0
+    ) {
+      enterNextPass();
+    }
+    const timeMs = getPassTimeMs(livePassIndex);
+    const nextProgress = computeProgress(timeMs);
+    previousTimeMs = timeMs;
+    if (!checkSameProgress(progress, nextProgress)) {
+      progress = nextProgress;
+      options.onProgress(progress);
+      reportPlayhead(timeMs);
+      reportCredit();
+    }
+    const boundaryMs = timeMs < 0 ? 0 : targets[progress.results.length]?.endMs;
+    return (boundaryMs ?? Infinity) - timeMs;
+  };
+
+  const update = (): void => {
+    const review = completePass(MAX_DELIVERY_DELAY_MS);
+    if (review?.isNoInput) {
+      endRun('noInput');
+    } else if (review && !options.isLooping) {
+      endRun('completed');
+    } else if (options.isLooping && checkIdle(options)) {
+      endRun('idle');
+    } else {
+      const delayMs = Math.min(updateProgress(), MAX_UPDATE_INTERVAL_MS);
+      timer = setTimeout(update, Math.ceil(delayMs));
+    }
+  };
+
+  valveLog.discardChangesBefore(clock.getMonotonicMs());
+  const unsubscribe = valveLog.subscribe(reportCredit);
+  update();
+
+  return () => {
+    if (isRunning) {
+      halt();
+      // A pass that ended just before the stop is complete, and is kept.
+      completePass(0);
+    }
+  };
+};
