@@ -1,5 +1,4 @@
 import type { Music } from '@/types/song';
-import { clamp } from '@/utils/clamp';
 
 import { assignBeamGroups } from './beamGroups';
 import { buildColumns, type Column } from './columns';
@@ -48,23 +47,34 @@ const buildScore = (
   };
 };
 
+/** Engraves at the first size whose lines fit `rowHeightDp`, or else at the smallest. */
 const engraveAtFittingScale = (
   score: Score,
   rowHeightDp: number,
-): { scale: StaffScale; lines: EngravedLine[]; tallestLineDp: number } => {
+): { scale: StaffScale; lines: EngravedLine[] } => {
   const scales = listStaffScales(score);
   for (let index = 0; ; index++) {
     const scale = scales[index];
     const lines = engraveLines(score, scale);
-    const tallestLineDp = lines.reduce(
-      (heightDp, line) => Math.max(heightDp, getRowHeightDp(line, scale)),
-      0,
-    );
-    if (tallestLineDp <= rowHeightDp || index === scales.length - 1) {
-      return { scale, lines, tallestLineDp };
+    if (
+      index === scales.length - 1 ||
+      lines.every(line => getRowHeightDp(line, scale) <= rowHeightDp)
+    ) {
+      return { scale, lines };
     }
   }
 };
+
+/** The credit meter is left out: it may reach into the next row rather than cost a line. */
+const getMinRowHeightDp = (
+  lines: readonly EngravedLine[],
+  scale: StaffScale,
+): number =>
+  lines.reduce(
+    (heightDp, { top, labelBottom }) =>
+      Math.max(heightDp, getRowHeightDp({ top, bottom: labelBottom }, scale)),
+    0,
+  );
 
 /** Spaces the staves evenly, and moves one only if its notes would leave its row. */
 const positionLines = (
@@ -83,10 +93,12 @@ const positionLines = (
     2;
   return lines.map(line => ({
     ...line,
-    staffTopDp: clamp(
-      centeredTopDp,
+    staffTopDp: Math.max(
       ROW_PADDING_DP - line.top * spaceDp,
-      lineHeightDp - ROW_PADDING_DP - line.bottom * spaceDp,
+      Math.min(
+        centeredTopDp,
+        lineHeightDp - ROW_PADDING_DP - line.bottom * spaceDp,
+      ),
     ),
   }));
 };
@@ -129,20 +141,17 @@ export const computeStaffLayout = (
 ): StaffLayout => {
   const key = getWrittenKey(music, options.transpose ?? 0);
   const score = buildScore(music, key, options);
-  const rowHeightDp = options.heightDp / options.visibleLineCount;
-  const { scale, lines, tallestLineDp } = engraveAtFittingScale(
-    score,
-    rowHeightDp,
-  );
+  const { heightDp, visibleLineCount } = options;
+  const rowHeightDp = heightDp / visibleLineCount;
+  const { scale, lines } = engraveAtFittingScale(score, rowHeightDp);
 
-  const visibleLineCount =
-    tallestLineDp <= rowHeightDp
-      ? options.visibleLineCount
-      : Math.max(1, Math.floor(options.heightDp / tallestLineDp));
-  const lineHeightDp = Math.max(
-    tallestLineDp,
-    options.heightDp / visibleLineCount,
-  );
+  const lineHeightDp = Math.max(rowHeightDp, getMinRowHeightDp(lines, scale));
+  if (lineHeightDp > rowHeightDp && visibleLineCount > 1) {
+    return computeStaffLayout(music, {
+      ...options,
+      visibleLineCount: visibleLineCount - 1,
+    });
+  }
   return {
     spaceDp: scale.spaceDp,
     marginDp: MARGIN_DP,

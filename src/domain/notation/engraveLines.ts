@@ -31,8 +31,9 @@ const getStaffWidth = (
   { dp }: StaffScale,
 ): number => (widthDp - 2 * MARGIN_DP) * dp;
 
-const getPreferredMeasureCount = ({ widthDp }: StaffLayoutOptions): number =>
-  widthDp >= WIDE_LINE_DP ? 4 : 2;
+export const getPreferredMeasureCount = ({
+  widthDp,
+}: StaffLayoutOptions): number => (widthDp >= WIDE_LINE_DP ? 4 : 2);
 
 export const measureScore = (
   score: Score,

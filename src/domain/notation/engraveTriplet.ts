@@ -11,6 +11,7 @@ const NUMBER_HEIGHT = -GLYPHS.tuplet3.top * NUMBER_SCALE;
 const CLEARANCE = 0.25;
 const BRACKET_THICKNESS = 0.13;
 const BRACKET_HOOK = 0.55;
+const FIRST_UPPER_LEDGER_Y = -1;
 
 const engraveBracket = (leftX: number, rightX: number, y: number): Shape[] => {
   const armWidth = (rightX - leftX - NUMBER_WIDTH) / 2 - CLEARANCE;
@@ -28,36 +29,60 @@ const engraveBracket = (leftX: number, rightX: number, y: number): Shape[] => {
   ];
 };
 
-/**
- * Draws the 3 of a triplet above the staff, where it cannot be read as a
- * fingering. A bracket is added unless one beam already spans the group.
- */
-export const engraveTriplet = (group: readonly PlacedColumn[]): Shape[] => {
+const engraveNumber = (centerX: number, baselineY: number): Shape =>
+  createGlyph('tuplet3', centerX - NUMBER_WIDTH / 2, baselineY, NUMBER_SCALE);
+
+const engraveAbove = (
+  group: readonly PlacedColumn[],
+  isBeamed: boolean,
+): Shape[] => {
   const first = group[0];
   const last = group[group.length - 1];
-  const isBeamed = first.column.beamGroup?.length === group.length;
-  const stemOffset =
-    isBeamed && first.column.isStemUp ? first.geometry.stemX : 0;
-  const centerX = (first.x + last.x) / 2 + stemOffset;
-  const baselineY = Math.min(0, ...group.map(getNoteTop)) - CLEARANCE;
-
+  const baselineY = Math.min(...group.map(getNoteTop)) - CLEARANCE;
   for (const placed of group) {
     extendBounds(placed, baselineY - NUMBER_HEIGHT, STAFF_HEIGHT);
   }
-  const number = createGlyph(
-    'tuplet3',
-    centerX - NUMBER_WIDTH / 2,
-    baselineY,
-    NUMBER_SCALE,
-  );
-  return isBeamed || group.length === 1
-    ? [number]
-    : [
-        number,
-        ...engraveBracket(
-          first.x - first.geometry.halfWidth,
-          last.x + first.geometry.halfWidth,
-          baselineY - NUMBER_HEIGHT / 2,
-        ),
-      ];
+
+  const stemOffset =
+    isBeamed && first.column.isStemUp ? first.geometry.stemX : 0;
+  const number = engraveNumber((first.x + last.x) / 2 + stemOffset, baselineY);
+  if (isBeamed || group.length === 1) {
+    return [number];
+  }
+  const { halfWidth } = first.geometry;
+  return [
+    number,
+    ...engraveBracket(
+      first.x - halfWidth,
+      last.x + halfWidth,
+      baselineY - NUMBER_HEIGHT / 2,
+    ),
+  ];
+};
+
+const engraveBelowBeam = (group: readonly PlacedColumn[]): Shape[] => {
+  const first = group[0];
+  const baselineY =
+    Math.max(...group.map(placed => placed.bottom)) + CLEARANCE + NUMBER_HEIGHT;
+  extendBounds(first, 0, baselineY + CLEARANCE);
+  return [
+    engraveNumber(
+      (first.x + group[group.length - 1].x) / 2 + first.geometry.stemX,
+      baselineY,
+    ),
+  ];
+};
+
+/**
+ * Draws the 3 of a triplet, with a bracket unless one beam spans the group. It
+ * goes above, away from the fingerings, unless notes on ledger lines need that room.
+ */
+export const engraveTriplet = (group: readonly PlacedColumn[]): Shape[] => {
+  const { beamGroup, isStemUp } = group[0].column;
+  const isBeamed = beamGroup?.length === group.length;
+  const isHigh =
+    isBeamed &&
+    !isStemUp &&
+    group.some(({ column }) => column.head!.y <= FIRST_UPPER_LEDGER_Y);
+  return isHigh ? engraveBelowBeam(group) : engraveAbove(group, isBeamed);
 };

@@ -14,9 +14,9 @@ export const DEFAULT_BOTTOM_Y = 5.6;
 /** Crosses and chord symbols stay above this y. */
 export const DEFAULT_TOP_Y = -0.2;
 
-const FINGERING_GAP_DP = 3;
-const NOTE_NAME_GAP_DP = 5;
-const HIGHLIGHT_PADDING_DP = 4;
+const FINGERING_GAP = 0.38;
+const NOTE_NAME_GAP = 0.6;
+const HIGHLIGHT_PADDING = 0.5;
 const CROSS_GAP_DP = 2;
 const CHORD_DESCENT_EM = 0.22;
 /** An inline flat is the tallest part of a label. */
@@ -35,10 +35,9 @@ export const computeLowerRows = (
   { dp, fingeringSize, noteNameSize }: StaffScale,
 ): LowerRows => {
   const fingeringY =
-    notesBottom + FINGERING_GAP_DP * dp + CAP_HEIGHT_EM * fingeringSize;
-  const noteNameY =
-    fingeringY + NOTE_NAME_GAP_DP * dp + CAP_HEIGHT_EM * noteNameSize;
-  const labelBottom = noteNameY + HIGHLIGHT_PADDING_DP * dp;
+    notesBottom + FINGERING_GAP + CAP_HEIGHT_EM * fingeringSize;
+  const noteNameY = fingeringY + NOTE_NAME_GAP + CAP_HEIGHT_EM * noteNameSize;
+  const labelBottom = noteNameY + HIGHLIGHT_PADDING;
   const bottom =
     labelBottom + (CREDIT_METER_GAP_DP + CREDIT_METER_HEIGHT_DP) * dp;
   return { fingeringY, noteNameY, labelBottom, bottom };

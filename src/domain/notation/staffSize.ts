@@ -1,4 +1,8 @@
-import { measureScore, type Score } from './engraveLines';
+import {
+  getPreferredMeasureCount,
+  measureScore,
+  type Score,
+} from './engraveLines';
 import {
   computeLowerRows,
   DEFAULT_BOTTOM_Y,
@@ -11,10 +15,11 @@ import { createStaffScale, type StaffScale } from './metrics';
 
 /** Largest first. */
 const SCALES = [9, 8.5, 8, 7.5, 7, 6.5, 6].map(createStaffScale);
-/** The size of music that scrolls at any size. */
-const SCROLLING_SPACE_DP = 7;
-/** The size of music being written, which must not change with every note. */
-const OPEN_SPACE_DP = 8;
+/** The size of music being written, and of music that scrolls at any size. */
+const REGULAR_SCALE = createStaffScale(8);
+/** Replaces the regular size for scrolling music if it saves a tenth of the lines. */
+const COMPACT_SCALE = createStaffScale(7);
+const MAX_COMPACT_LINE_RATIO = 0.9;
 /** A loop of 8 measures, with a remainder of 2 and a pickup. */
 const MAX_SINGLE_PAGE_MEASURES = 11;
 /** Kept free at the top and bottom of each line's row. */
@@ -61,18 +66,34 @@ const listScalesFittingHeight = ({ columns, options }: Score): StaffScale[] => {
 export const listStaffScales = (score: Score): StaffScale[] => {
   const { columns, meter, options } = score;
   const scales = listScalesFittingHeight(score);
-  const listScalesUpTo = (spaceDp: number): StaffScale[] =>
+  const listScalesUpTo = ({ spaceDp }: StaffScale): StaffScale[] =>
     scales.filter(scale => scale.spaceDp <= spaceDp);
   if (options.ending === 'open') {
-    return listScalesUpTo(OPEN_SPACE_DP);
+    return listScalesUpTo(REGULAR_SCALE);
   }
 
+  const measureCount = countMeasures(columns, 0, columns.length, meter);
+  const countLines = (scale: StaffScale): number =>
+    countFewestLines(measureScore(score, scale));
   const fitsOnePage = (scale: StaffScale): boolean =>
-    countFewestLines(measureScore(score, scale)) <= options.visibleLineCount;
-  const canFitOnePage =
-    countMeasures(columns, 0, columns.length, meter) <=
-      MAX_SINGLE_PAGE_MEASURES && fitsOnePage(scales[scales.length - 1]);
-  return canFitOnePage
-    ? scales.slice(scales.findIndex(fitsOnePage))
-    : listScalesUpTo(SCROLLING_SPACE_DP);
+    countLines(scale) <= options.visibleLineCount;
+  if (
+    measureCount <= MAX_SINGLE_PAGE_MEASURES &&
+    fitsOnePage(scales[scales.length - 1])
+  ) {
+    return scales.slice(scales.findIndex(fitsOnePage));
+  }
+  if (options.isSingleLine) {
+    return scales.slice(-1);
+  }
+
+  const compactLineCount = Math.max(
+    countLines(COMPACT_SCALE),
+    measureCount / getPreferredMeasureCount(options),
+  );
+  return listScalesUpTo(
+    compactLineCount <= countLines(REGULAR_SCALE) * MAX_COMPACT_LINE_RATIO
+      ? COMPACT_SCALE
+      : REGULAR_SCALE,
+  );
 };
