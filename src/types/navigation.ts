@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { Music, SongContent } from './song';
+import type { MeasureRange, Music, SongContent } from './song';
 
 /** An action that needs a paid tier. */
 export type PaidFeature =
@@ -21,7 +21,12 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Practice: { songId: string };
   /** `sourceSongId` is `null` for a drill of the player's weakest changes. */
-  Drill: { music: Music; sourceSongId: string | null };
+  Drill: {
+    music: Music;
+    sourceSongId: string | null;
+    /** Loops these measures of `music` at `transpose`. */
+    excerpt?: { range: MeasureRange; transpose: number };
+  };
   SongStats: { songId: string };
   /** Edits `songId`, or creates a song from `transcription` or from nothing. */
   SongEditor: {
