@@ -1,0 +1,124 @@
+import { getMedian } from '@/utils/median';
+
+import { HOP_DURATION_MS, type Frame } from './frameAnalyzer';
+
+const MIN_STABLE_DURATION_MS = 80;
+const STABLE_FRAME_COUNT = Math.ceil(MIN_STABLE_DURATION_MS / HOP_DURATION_MS);
+/** Wide enough for the crest of a vibrato. */
+const MAX_SPREAD_SEMITONES = 0.7;
+/** Between the two halves of the 80 ms. A scoop moves faster. */
+const MAX_DRIFT_SEMITONES = 0.35;
+const MIN_NOTE_CLARITY = 0.7;
+
+/** An attack starts this far above its trough, and at most `ONSET_RANGE_DB` under its note. */
+const ONSET_MARGIN_DB = 3;
+const ONSET_RANGE_DB = 20;
+/** The edges of a trough lie within this many frames of its lowest one. */
+const EDGE_FRAME_COUNT = 5;
+/** The least depth of a tongued gap, and its least change within two hops. */
+const MIN_TONGUING_DB = 6;
+/** Background noise fills a gap, but the pitch then breaks off as well. */
+const MIN_UNPITCHED_TONGUING_DB = 4;
+
+export type StablePitch = {
+  midi: number;
+  levelDb: number;
+  startMs: number;
+  endMs: number;
+};
+
+/** How a stable pitch rose from the quietest point before it. */
+export type Attack = {
+  onsetMs: number;
+  riseDb: number;
+  /** The level fell and rose again, faster than a vibrato or a room makes it. */
+  isTongued: boolean;
+};
+
+const computeMean = (values: readonly number[]): number =>
+  values.reduce((sum, value) => sum + value) / values.length;
+
+/** The pitch that the last 80 ms of `frames` hold, if they hold one. */
+export const findStablePitch = (
+  frames: readonly Frame[],
+): StablePitch | null => {
+  const window = frames.slice(-STABLE_FRAME_COUNT);
+  const midis = window.flatMap(frame => frame.midi ?? []);
+  if (midis.length < STABLE_FRAME_COUNT) {
+    return null;
+  }
+  const halfCount = Math.floor(STABLE_FRAME_COUNT / 2);
+  const drift =
+    getMedian(midis.slice(-halfCount)) - getMedian(midis.slice(0, halfCount));
+  if (
+    Math.max(...midis) - Math.min(...midis) > MAX_SPREAD_SEMITONES ||
+    Math.abs(drift) > MAX_DRIFT_SEMITONES ||
+    computeMean(window.map(frame => frame.clarity)) < MIN_NOTE_CLARITY
+  ) {
+    return null;
+  }
+  return {
+    midi: computeMean(midis),
+    levelDb: getMedian(window.map(frame => frame.levelDb)),
+    startMs: window[0].timeMs,
+    endMs: window[STABLE_FRAME_COUNT - 1].timeMs,
+  };
+};
+
+const measureSteepestEdgeDb = (
+  levelsDb: readonly number[],
+  troughIndex: number,
+): number => {
+  const edgeLevelsDb = levelsDb.slice(
+    Math.max(0, troughIndex - EDGE_FRAME_COUNT),
+    troughIndex + EDGE_FRAME_COUNT + 1,
+  );
+  return Math.max(
+    ...edgeLevelsDb
+      .slice(2)
+      .map((levelDb, index) => Math.abs(levelDb - edgeLevelsDb[index])),
+  );
+};
+
+/** `stablePitch` ends `frames`. Its trough is searched back to `earliestMs`. */
+export const findAttack = (
+  frames: readonly Frame[],
+  stablePitch: StablePitch,
+  earliestMs: number,
+): Attack => {
+  const levelsDb = frames.map(frame => frame.levelDb);
+  const stableIndex = frames.length - STABLE_FRAME_COUNT;
+  let troughIndex = stableIndex;
+  for (let index = stableIndex; index >= 0; index--) {
+    if (
+      frames[index].timeMs >= earliestMs &&
+      levelsDb[index] < levelsDb[troughIndex]
+    ) {
+      troughIndex = index;
+    }
+  }
+  const troughDb = levelsDb[troughIndex];
+
+  const onsetDb = Math.max(
+    troughDb + ONSET_MARGIN_DB,
+    stablePitch.levelDb - ONSET_RANGE_DB,
+  );
+  let onsetIndex = stableIndex;
+  while (onsetIndex > troughIndex && levelsDb[onsetIndex - 1] >= onsetDb) {
+    onsetIndex -= 1;
+  }
+
+  const riseDb = stablePitch.levelDb - troughDb;
+  const fallDb = Math.max(...levelsDb.slice(0, troughIndex + 1)) - troughDb;
+  const depthDb = Math.min(fallDb, riseDb);
+  const isGap =
+    frames[troughIndex].midi === null
+      ? depthDb >= MIN_UNPITCHED_TONGUING_DB
+      : depthDb >= MIN_TONGUING_DB &&
+        measureSteepestEdgeDb(levelsDb, troughIndex) >= MIN_TONGUING_DB;
+  return {
+    onsetMs: frames[onsetIndex].timeMs,
+    riseDb,
+    isTongued: isGap && stablePitch.startMs >= earliestMs,
+  };
+};
