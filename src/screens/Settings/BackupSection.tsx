@@ -1,3 +1,71 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import Download from 'lucide-react-native/icons/download';
+import Upload from 'lucide-react-native/icons/upload';
+import { useTranslation } from 'react-i18next';
 
-export const BackupSection = (): ReactNode => null;
+import { AppIcon } from '@/components/AppIcon';
+import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionLabel } from '@/components/SectionLabel';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useLanguage } from '@/hooks/useLanguage';
+import { createLocalizedMoment } from '@/i18n/momentLocales';
+import { BACKUP_SIZE_LIMIT_MB } from '@/services/backup/backupFile';
+
+import { useBackupActions } from './useBackupActions';
+
+export const BackupSection = (): ReactNode => {
+  const { t } = useTranslation('backup');
+  const language = useLanguage();
+  const { colors } = useAppTheme();
+  const actions = useBackupActions();
+  const { activeOperation, openedBackup } = actions;
+  const rows = [
+    { operation: 'backUp', icon: Upload, onPress: actions.shareBackup },
+    { operation: 'open', icon: Download, onPress: actions.openBackup },
+  ] as const;
+
+  return (
+    <>
+      <SectionLabel title={t('sectionTitle')} />
+      <RowGroup>
+        {rows.map(({ operation, icon, onPress }) => (
+          <Row
+            key={operation}
+            title={t(`${operation}.title`)}
+            subtitle={t(`${operation}.hint`, { size: BACKUP_SIZE_LIMIT_MB })}
+            trailing={
+              activeOperation === operation ? (
+                <ActivityIndicator color={colors.accentText} />
+              ) : (
+                <AppIcon icon={icon} color="accentText" />
+              )
+            }
+            aria-busy={activeOperation === operation}
+            disabled={activeOperation !== null}
+            onPress={onPress}
+          />
+        ))}
+      </RowGroup>
+      {openedBackup && (
+        <ConfirmationSheet
+          title={t('restore.question')}
+          message={t('restore.message', {
+            date: createLocalizedMoment(
+              openedBackup.createdAt,
+              language,
+            ).format('LLL'),
+            songCount: openedBackup.content.songs.length,
+            attemptCount: openedBackup.history.attempts.length,
+          })}
+          confirmLabel={t('restore.confirm')}
+          busy={activeOperation === 'restore'}
+          onConfirm={() => actions.restoreBackup(openedBackup)}
+          onClose={actions.closeBackup}
+        />
+      )}
+    </>
+  );
+};

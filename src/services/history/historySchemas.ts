@@ -9,6 +9,7 @@ import {
   MIN_TRANSPOSE,
   MIN_WRITTEN_MIDI,
 } from '@/domain/limits';
+import { getDayNumber } from '@/domain/progress/localDate';
 import type { Attempt } from '@/types/attempt';
 import type {
   ActivityEntry,
@@ -25,16 +26,24 @@ type Schema<Value> = v.GenericSchema<unknown, Value>;
 /** An id is used as a segment of a storage key and as an object key. */
 export const idSchema: v.GenericSchema<string> = v.pipe(
   v.string(),
-  v.regex(/^[\w-]{1,100}$/),
+  v.regex(/^[\w-]{1,200}$/),
   v.check(id => !(id in Object.prototype)),
 );
 
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
-const localDateSchema = v.pipe(v.string(), v.isoDate());
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+const localDateSchema = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check(localDate => Number.isInteger(getDayNumber(localDate))),
+);
 const countSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
-const amountSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
+const amountSchema = v.pipe(
+  v.number(),
+  v.minValue(0),
+  v.maxValue(Number.MAX_SAFE_INTEGER),
+);
 const percentSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(100));
-const tempoSchema = createIntegerSchema(MIN_TEMPO_BPM, MAX_TEMPO_BPM);
+export const tempoSchema = createIntegerSchema(MIN_TEMPO_BPM, MAX_TEMPO_BPM);
 const measureIndexSchema = createIntegerSchema(0, MAX_MEASURE_COUNT);
 
 const activityEntryFields = {
