@@ -19,8 +19,12 @@ const COLUMN_COUNTS = [6, 3, 2];
 export const BadgeGrid = (): ReactNode => {
   const { t } = useTranslation('progress');
   const { width, fontScale } = useWindowDimensions();
-  const { totals, unlockedBadges } = useHistory();
-  const metrics = computeBadgeMetrics(totals, FREE_SONG_IDS);
+  const { totals, unlockedBadges, currentStreakDays } = useHistory();
+  // Only the running streak can still reach a locked streak badge.
+  const metrics = {
+    ...computeBadgeMetrics(totals, FREE_SONG_IDS),
+    streakDays: currentStreakDays,
+  };
   const unlockedIds = BADGE_IDS.filter(badgeId => badgeId in unlockedBadges);
   const lockedIds = BADGE_IDS.filter(badgeId => !(badgeId in unlockedBadges));
   const columnCount =

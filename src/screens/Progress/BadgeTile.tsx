@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   rule: {
     alignSelf: 'stretch',
     flexGrow: 1,
+    paddingHorizontal: SPACING.xs,
     fontFamily: FONT_FAMILIES.regular,
   },
   status: {

@@ -14,14 +14,20 @@ export const StreakCard = (): ReactNode => {
   const { t } = useTranslation('progress');
   const { currentStreakDays, totals } = useHistory();
   const hasStreak = currentStreakDays > 0;
+  const currentDays = t('streak.days', { count: currentStreakDays });
   return (
     <Panel style={styles.card}>
       <GradientFill />
       <BrassMedal icon={Flame} size={52} muted={!hasStreak} />
-      <View accessible style={styles.current}>
-        <AppText variant="metric">
-          {t('streak.days', { count: currentStreakDays })}
-        </AppText>
+      <View
+        accessible
+        aria-label={t('metricLabel', {
+          label: t('streak.current'),
+          value: currentDays,
+        })}
+        style={styles.current}
+      >
+        <AppText variant="metric">{currentDays} </AppText>
         <AppText variant="secondary" color="textMuted">
           {t(hasStreak ? 'streak.current' : 'streak.start')}
         </AppText>

@@ -77,10 +77,14 @@ export const TrendChart = ({
     }
   };
 
-  const formatBucket = ({ firstDate, lastDate }: TrendBucket): string =>
-    period === 'month'
-      ? dates.formatMonthAndYear(firstDate)
-      : dates.formatDayRange(firstDate, lastDate < today ? lastDate : today);
+  const formatBucket = ({ firstDate, lastDate }: TrendBucket): string => {
+    if (period === 'month') {
+      return dates.formatMonthAndYear(firstDate);
+    }
+    return period === 'week' && lastDate >= today
+      ? t('dates.thisWeek')
+      : dates.formatDayRange(firstDate, lastDate);
+  };
 
   const formatAxisLabel = {
     day: dates.formatWeekday,

@@ -30,7 +30,7 @@ import { useHistory } from '@/store/HistoryContext';
 import { useSettings } from '@/store/SettingsContext';
 import { SPACING } from '@/theme/theme';
 
-const LISTED_CHANGE_COUNT = 4;
+const LISTED_CHANGE_COUNT = 3;
 
 /** Written C major, because the changes can come from songs in any key. */
 const DRILL_OPTIONS = { concertKey: 10, mode: 'major', tempoBpm: 80 } as const;

@@ -33,7 +33,7 @@ export const MetricTiles = ({ stats }: MetricTilesProps): ReactNode => {
         <Panel
           key={label}
           accessible
-          aria-label={t('stats.metricLabel', { label, value })}
+          aria-label={t('metricLabel', { label, value })}
           style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
         >
           <AppText variant="metric">{value}</AppText>
