@@ -13,6 +13,7 @@ const PACKAGE_DIRECTORY_PATTERN = /^.*\/node_modules\/(?:@[^/]+\/)?[^/]+/;
 /** Joins hard-wrapped lines, so that a paragraph wraps to the screen. */
 const readParagraphs = (filePath: string): string =>
   readFileSync(filePath, 'utf8')
+    .replace(/^[-=]{10,}/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())

@@ -7,6 +7,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -21,6 +22,7 @@ import {
 } from '@/theme/theme';
 
 import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 import { NoticeHost } from './NoticeHost';
 
 const FADE_DURATION_MS = 150;
@@ -63,6 +65,7 @@ export const Sheet = ({
           <Pressable
             role="button"
             aria-label={t('close')}
+            aria-hidden={Boolean(title)}
             onPress={onClose}
             style={styles.backdrop}
           />
@@ -84,16 +87,30 @@ export const Sheet = ({
               ]}
             >
               {background}
-              <View style={styles.handle} />
+              {title ? (
+                <View style={styles.header}>
+                  <AppText
+                    role="heading"
+                    variant="heading"
+                    numberOfLines={3}
+                    style={styles.fill}
+                  >
+                    {title}
+                  </AppText>
+                  <IconButton
+                    icon={X}
+                    variant="plain"
+                    label={t('close')}
+                    onPress={onClose}
+                  />
+                </View>
+              ) : (
+                <View style={styles.handle} />
+              )}
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >
-                {title ? (
-                  <AppText role="heading" variant="heading">
-                    {title}
-                  </AppText>
-                ) : null}
                 {children}
               </ScrollView>
               {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -131,6 +148,12 @@ const buildStyles = ({ colors }: AppTheme) =>
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,
       backgroundColor: colors.background,
+    },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      padding: SPACING.sm,
+      paddingLeft: SPACING.lg,
     },
     handle: {
       width: 40,

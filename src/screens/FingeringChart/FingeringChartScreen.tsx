@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
   chart: { flex: 5 },
   row: { height: ROW_HEIGHT },
   sideDetails: { flex: 4 },
-  bottomDetails: { flexGrow: 0, maxHeight: '50%' },
+  // A fixed height keeps the chart still when the number of alternates changes.
+  bottomDetails: { flexGrow: 0, height: 176 },
   details: { gap: SPACING.sm },
 });

@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
 import { ValveDots } from '@/components/ValveDots';
 import { getNoteAccuracyPct } from '@/domain/progress/noteAccuracy';
-import { getFingering } from '@/domain/theory/fingerings';
+import { formatValveDigits, getFingering } from '@/domain/theory/fingerings';
 import { spellWrittenMidi } from '@/domain/theory/spelling';
 import { useFormatPercent } from '@/hooks/useFormatPercent';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
@@ -26,7 +26,7 @@ export const FingeringDetails = ({
   onPlay,
 }: FingeringDetailsProps): ReactNode => {
   const { t } = useTranslation('settings');
-  const { formatPitch, formatValves } = useMusicLabels();
+  const { formatPitch } = useMusicLabels();
   const formatPercent = useFormatPercent();
   const { settings, updateSettings } = useSettings();
   const accuracyPct = getNoteAccuracyPct(
@@ -70,7 +70,7 @@ export const FingeringDetails = ({
       {alternates.map(valveMask => (
         <SwitchRow
           key={valveMask}
-          title={t('chart.alternate', { valves: formatValves(valveMask) })}
+          title={t('chart.alternate', { valves: formatValveDigits(valveMask) })}
           leading={<ValveDots valveMask={valveMask} size={DOT_SIZE} />}
           checked={settings.selectedAlternates[writtenMidi] === valveMask}
           onChange={isEnabled => setAlternate(valveMask, isEnabled)}
