@@ -8,11 +8,12 @@ import {
   MIN_TAP_OFFSET_MS,
   type CalibrationTap,
 } from '@/domain/calibration/evaluateTaps';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useStyles } from '@/hooks/useStyles';
 import { RADII, SPACING, type AppTheme } from '@/theme/theme';
 
 const AXIS_OFFSETS_MS = [0, 100, 200, 300, 400];
-const PLOT_HEIGHT = 84;
+const PLOT_HEIGHT = { portrait: 140, landscape: 84 };
 const DOT_SIZE = 8;
 const MARKER_WIDTH = 3;
 const AXIS_LABEL_WIDTH = 40;
@@ -20,10 +21,8 @@ const AXIS_LABEL_WIDTH = 40;
 const getLeft = (offsetMs: number): DimensionValue =>
   `${((offsetMs - MIN_TAP_OFFSET_MS) / (MAX_TAP_OFFSET_MS - MIN_TAP_OFFSET_MS)) * 100}%`;
 
-const getTop = (clickIndex: number): number =>
-  SPACING.sm +
-  (clickIndex / (CALIBRATION_CLICK_COUNT - 1)) *
-    (PLOT_HEIGHT - 2 * SPACING.sm - DOT_SIZE);
+const getTop = (clickIndex: number): DimensionValue =>
+  `${((clickIndex + 1) / (CALIBRATION_CLICK_COUNT + 1)) * 100}%`;
 
 type TapPlotProps = {
   taps: readonly CalibrationTap[];
@@ -36,9 +35,10 @@ export const TapPlot = ({
   measuredOffsetMs,
 }: TapPlotProps): ReactNode => {
   const styles = useStyles(buildStyles);
+  const height = PLOT_HEIGHT[useIsLandscape() ? 'landscape' : 'portrait'];
   return (
     <View aria-hidden style={styles.figure}>
-      <View style={styles.plot}>
+      <View style={[styles.plot, { height }]}>
         {AXIS_OFFSETS_MS.map(offsetMs => (
           <View
             key={offsetMs}
@@ -80,7 +80,6 @@ const buildStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
     figure: { alignSelf: 'stretch', gap: SPACING.xs },
     plot: {
-      height: PLOT_HEIGHT,
       borderRadius: RADII.control,
       backgroundColor: colors.background,
     },
@@ -101,7 +100,7 @@ const buildStyles = ({ colors }: AppTheme) =>
       position: 'absolute',
       width: DOT_SIZE,
       height: DOT_SIZE,
-      marginLeft: -DOT_SIZE / 2,
+      margin: -DOT_SIZE / 2,
       borderRadius: RADII.pill,
       backgroundColor: colors.accentText,
     },
