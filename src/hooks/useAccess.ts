@@ -48,7 +48,7 @@ export const useAccess = (): Access => {
           : navigation.navigate('Paywall', { feature }),
       openSong: song =>
         canPlaySong(tier, song)
-          ? navigation.navigate('Practice', { songId: song.id })
+          ? navigation.navigate('Practice', { songId: song.id }, { pop: true })
           : navigation.navigate('Paywall', { feature: 'playSong' }),
     }),
     [navigation, t, tier],

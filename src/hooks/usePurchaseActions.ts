@@ -4,14 +4,14 @@ import {
   hasRedundantSubscription,
   PRODUCT_TIERS,
 } from '@/domain/billing/offers';
+import type { PurchaseOutcome } from '@/services/entitlementManager';
 import { useEntitlementManager } from '@/store/EntitlementContext';
 import { useServices } from '@/store/ServicesContext';
 import { useShowToast } from '@/store/ToastContext';
 import type { ProductId } from '@/types/billing';
 
 type PurchaseActions = {
-  /** Resolves to whether the product was bought. */
-  buyProduct: (productId: ProductId) => Promise<boolean>;
+  buyProduct: (productId: ProductId) => Promise<PurchaseOutcome>;
   restorePurchases: () => Promise<void>;
   openSubscriptionSettings: () => void;
 };
@@ -43,7 +43,7 @@ export const usePurchaseActions = (): PurchaseActions => {
       } else if (outcome === 'unavailable') {
         showUnavailableToast();
       }
-      return outcome === 'purchased';
+      return outcome;
     },
 
     restorePurchases: async () => {

@@ -12,19 +12,17 @@ export type EntitlementState = {
   entitlement: Entitlement;
   /** The product being bought, or a restore. One runs at a time. */
   activeOperation: ProductId | 'restore' | null;
-  /** Products whose purchase awaits approval, since this launch. */
-  pendingProductIds: ProductId[];
 };
 
 /** `busy`: another operation was running, so the store was not called. */
 type OperationFailure = 'unavailable' | 'busy';
-type PurchaseOutcome = PurchaseResult['status'] | OperationFailure;
+export type PurchaseOutcome = PurchaseResult['status'] | OperationFailure;
 type RestoreOutcome = 'restored' | 'empty' | 'cancelled' | OperationFailure;
 
 export type EntitlementManager = {
   getState(): EntitlementState;
   subscribe(listener: () => void): () => void;
-  /** Rejects when the phone is offline or the store is unreachable. */
+  /** Rejects when the device is offline, or the store is unreachable or sells nothing. */
   loadProducts(): Promise<Product[]>;
   /** Keeps the current entitlement unless the store answers. */
   refreshEntitlement(): Promise<void>;
@@ -51,7 +49,6 @@ export const createEntitlementManager = ({
   let state: EntitlementState = {
     entitlement: cachedEntitlement,
     activeOperation: null,
-    pendingProductIds: [],
   };
   // A refresh is numbered when it starts; a purchase or restore when it ends.
   let issuedSequenceNumber = 0;
@@ -68,12 +65,7 @@ export const createEntitlementManager = ({
   ): void => {
     if (sequenceNumber > appliedSequenceNumber) {
       appliedSequenceNumber = sequenceNumber;
-      updateState({
-        entitlement,
-        pendingProductIds: state.pendingProductIds.filter(
-          productId => !entitlement.productIds.includes(productId),
-        ),
-      });
+      updateState({ entitlement });
       saveEntitlement(() => state.entitlement);
     }
   };
@@ -112,7 +104,11 @@ export const createEntitlementManager = ({
 
     loadProducts: async () => {
       await assertOnline();
-      return billing.getProducts();
+      const products = await billing.getProducts();
+      if (products.length === 0) {
+        throw new Error('The store returned none of PRODUCT_IDS');
+      }
+      return products;
     },
 
     refreshEntitlement: async () => {
@@ -131,10 +127,6 @@ export const createEntitlementManager = ({
         const result = await billing.purchase(productId);
         if (result.status === 'purchased') {
           applyEntitlement(addPurchase(state.entitlement, result.purchase));
-        } else if (result.status === 'pending') {
-          updateState({
-            pendingProductIds: [...state.pendingProductIds, productId],
-          });
         }
         return result.status;
       }),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Panel';
 import { StateMessage } from '@/components/StateMessage';
 import { listOffers } from '@/domain/billing/offers';
+import { usePurchaseActions } from '@/hooks/usePurchaseActions';
 import { useEntitlementState } from '@/store/EntitlementContext';
 import type { PaidTier, Product, ProductId } from '@/types/billing';
 
@@ -27,16 +28,28 @@ const RenewalTerms = ({ product }: { product: Product }): ReactNode => {
 
 type OfferListProps = {
   leadingTier: PaidTier;
-  onBuy: (productId: ProductId) => void;
+  onPurchased: () => void;
 };
 
 export const OfferList = ({
   leadingTier,
-  onBuy,
+  onPurchased,
 }: OfferListProps): ReactNode => {
   const { t } = useTranslation('billing');
-  const { entitlement, pendingProductIds } = useEntitlementState();
+  const { entitlement } = useEntitlementState();
+  const { buyProduct } = usePurchaseActions();
   const productsState = useProducts();
+  // A store does not report a declined request, so reopening the Paywall allows another.
+  const [pendingProductIds, setPendingProductIds] = useState<ProductId[]>([]);
+
+  const handleBuy = async (productId: ProductId): Promise<void> => {
+    const outcome = await buyProduct(productId);
+    if (outcome === 'purchased') {
+      onPurchased();
+    } else if (outcome === 'pending') {
+      setPendingProductIds(productIds => [...productIds, productId]);
+    }
+  };
 
   if (productsState.status === 'unavailable') {
     return (
@@ -78,7 +91,7 @@ export const OfferList = ({
           offer={offer}
           product={product}
           isLeading={index === 0}
-          onBuy={() => onBuy(offer.productId)}
+          onBuy={() => handleBuy(offer.productId)}
         />
       ))}
       {yearlyProduct && <RenewalTerms product={yearlyProduct} />}

@@ -31,7 +31,7 @@ export const PaywallScreen = ({
   const isFocused = useIsFocused();
   const tier = useTier();
   const { entitlement, activeOperation } = useEntitlementState();
-  const { buyProduct, restorePurchases } = usePurchaseActions();
+  const { restorePurchases } = usePurchaseActions();
   const [initialTier] = useState(tier);
   const [hasPurchased, setHasPurchased] = useState(false);
 
@@ -83,7 +83,7 @@ export const PaywallScreen = ({
           ) : (
             <OfferList
               leadingTier={REQUIRED_TIERS[feature]}
-              onBuy={productId => buyProduct(productId).then(setHasPurchased)}
+              onPurchased={() => setHasPurchased(true)}
             />
           )}
           <View>
