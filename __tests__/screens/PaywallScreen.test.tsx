@@ -250,6 +250,12 @@ describe('a pending purchase', () => {
 });
 
 describe('a subscriber who buys a lifetime product', () => {
+  it('is warned beforehand that the yearly plan continues', async () => {
+    await openProPaywall({ tier: 'standard' });
+
+    expect(screen.getByText(/does not cancel your yearly/)).toBeOnTheScreen();
+  });
+
   it("is sent to the store's subscription page", async () => {
     const { billing } = await openProPaywall({ tier: 'standard' });
     await press('Upgrade to Pro');

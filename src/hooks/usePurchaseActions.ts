@@ -12,7 +12,7 @@ import type { ProductId } from '@/types/billing';
 
 type PurchaseActions = {
   buyProduct: (productId: ProductId) => Promise<PurchaseOutcome>;
-  restorePurchases: () => Promise<void>;
+  restorePurchases: () => void;
   openSubscriptionSettings: () => void;
 };
 
@@ -46,15 +46,16 @@ export const usePurchaseActions = (): PurchaseActions => {
       return outcome;
     },
 
-    restorePurchases: async () => {
-      const outcome = await manager.restorePurchases();
-      if (outcome === 'restored') {
-        showToast({ message: t('restored') });
-      } else if (outcome === 'empty') {
-        showToast({ message: t('nothingToRestore') });
-      } else if (outcome === 'unavailable') {
-        showUnavailableToast();
-      }
+    restorePurchases: () => {
+      manager.restorePurchases().then(outcome => {
+        if (outcome === 'restored') {
+          showToast({ message: t('restored') });
+        } else if (outcome === 'empty') {
+          showToast({ message: t('nothingToRestore') });
+        } else if (outcome === 'unavailable') {
+          showUnavailableToast();
+        }
+      });
     },
 
     openSubscriptionSettings: () => {

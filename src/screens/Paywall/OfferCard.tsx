@@ -14,6 +14,18 @@ import { useEntitlementState } from '@/store/EntitlementContext';
 import { RADII, SPACING, type AppTheme } from '@/theme/theme';
 import type { Product } from '@/types/billing';
 
+const RenewalTerms = ({ product }: { product: Product }): ReactNode => {
+  const { t } = useTranslation('billing');
+  const { displayPrice: price, trialDayCount } = product;
+  return (
+    <AppText variant="secondary" color="textMuted" centered>
+      {trialDayCount
+        ? t('trialTerms', { count: trialDayCount, price })
+        : t('renewalTerms', { price })}
+    </AppText>
+  );
+};
+
 type OfferCardProps = {
   offer: Offer;
   /** `undefined` while the prices load. */
@@ -91,6 +103,9 @@ export const OfferCard = ({
           disabled={activeOperation !== null}
           onPress={onBuy}
         />
+      )}
+      {status === 'available' && product?.id === 'standard_yearly' && (
+        <RenewalTerms product={product} />
       )}
     </Panel>
   );

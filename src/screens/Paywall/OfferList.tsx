@@ -9,22 +9,10 @@ import { StateMessage } from '@/components/StateMessage';
 import { listOffers } from '@/domain/billing/offers';
 import { usePurchaseActions } from '@/hooks/usePurchaseActions';
 import { useEntitlementState } from '@/store/EntitlementContext';
-import type { PaidTier, Product, ProductId } from '@/types/billing';
+import type { PaidTier, ProductId } from '@/types/billing';
 
 import { OfferCard } from './OfferCard';
 import { useProducts } from './useProducts';
-
-const RenewalTerms = ({ product }: { product: Product }): ReactNode => {
-  const { t } = useTranslation('billing');
-  const { displayPrice: price, trialDayCount } = product;
-  return (
-    <AppText variant="secondary" color="textMuted" centered>
-      {trialDayCount
-        ? t('trialTerms', { count: trialDayCount, price })
-        : t('renewalTerms', { price })}
-    </AppText>
-  );
-};
 
 type OfferListProps = {
   leadingTier: PaidTier;
@@ -42,13 +30,14 @@ export const OfferList = ({
   // A store does not report a declined request, so reopening the Paywall allows another.
   const [pendingProductIds, setPendingProductIds] = useState<ProductId[]>([]);
 
-  const handleBuy = async (productId: ProductId): Promise<void> => {
-    const outcome = await buyProduct(productId);
-    if (outcome === 'purchased') {
-      onPurchased();
-    } else if (outcome === 'pending') {
-      setPendingProductIds(productIds => [...productIds, productId]);
-    }
+  const handleBuy = (productId: ProductId): void => {
+    buyProduct(productId).then(outcome => {
+      if (outcome === 'purchased') {
+        onPurchased();
+      } else if (outcome === 'pending') {
+        setPendingProductIds(productIds => [...productIds, productId]);
+      }
+    });
   };
 
   if (productsState.status === 'unavailable') {
@@ -78,10 +67,6 @@ export const OfferList = ({
     }))
     // A store omits a product that is not on sale in the account's country.
     .filter(({ product }) => isLoading || product);
-  const yearlyProduct = offers.find(
-    ({ offer }) =>
-      offer.productId === 'standard_yearly' && offer.status === 'available',
-  )?.product;
 
   return (
     <>
@@ -94,7 +79,11 @@ export const OfferList = ({
           onBuy={() => handleBuy(offer.productId)}
         />
       ))}
-      {yearlyProduct && <RenewalTerms product={yearlyProduct} />}
+      {entitlement.willRenew && (
+        <AppText variant="secondary" color="textMuted" centered>
+          {t('lifetimeNote')}
+        </AppText>
+      )}
     </>
   );
 };

@@ -44,7 +44,7 @@ export const PaywallHero = ({ topic }: PaywallHeroProps): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  hero: { gap: SPACING.xs, paddingVertical: SPACING.xs },
+  hero: { gap: SPACING.xs, paddingVertical: SPACING.sm },
   valves: {
     flexDirection: 'row',
     justifyContent: 'center',
