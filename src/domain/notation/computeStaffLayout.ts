@@ -1,4 +1,5 @@
 import type { Music } from '@/types/song';
+import { clamp } from '@/utils/clamp';
 
 import { assignBeamGroups } from './beamGroups';
 import { buildColumns, type Column } from './columns';
@@ -25,6 +26,9 @@ import {
 } from './staffSize';
 import { METERS } from '../music/ticks';
 import { getWrittenKey, type Key } from '../theory/keys';
+
+/** Added above a tall line when its row has room. */
+const PREFERRED_TOP_GAP_DP = 5;
 
 const buildScore = (
   music: Music,
@@ -91,16 +95,16 @@ const positionLines = (
       CREDIT_METER_GAP_DP +
       CREDIT_METER_HEIGHT_DP) /
     2;
-  return lines.map(line => ({
-    ...line,
-    staffTopDp: Math.max(
-      ROW_PADDING_DP - line.top * spaceDp,
-      Math.min(
-        centeredTopDp,
-        lineHeightDp - ROW_PADDING_DP - line.bottom * spaceDp,
-      ),
-    ),
-  }));
+  return lines.map(line => {
+    const slackDp = Math.max(0, lineHeightDp - getRowHeightDp(line, scale));
+    const minTopDp = ROW_PADDING_DP - line.top * spaceDp;
+    const staffTopDp = clamp(
+      centeredTopDp,
+      minTopDp + Math.min(slackDp, PREFERRED_TOP_GAP_DP),
+      minTopDp + slackDp,
+    );
+    return { ...line, staffTopDp };
+  });
 };
 
 const listEventLineIndexes = (lines: readonly EngravedLine[]): number[] => {

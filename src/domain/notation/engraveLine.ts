@@ -93,7 +93,7 @@ const engraveColumns = ({
       );
     }
     if (index === 0 && column.head && !column.isEventStart) {
-      engraveTie(null, placed, header.endX);
+      engraveTie(null, placed, header.endX + BROKEN_TIE_GAP);
     }
     if (column.isTiedToNext) {
       engraveTie(

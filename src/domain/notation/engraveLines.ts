@@ -52,6 +52,8 @@ export const measureScore = (
     ),
     firstLineWidth: staffWidth - score.firstHeader.endX,
     lineWidth: staffWidth - score.header.endX,
+    preferredMeasureCount: getPreferredMeasureCount(options),
+    isOpenEnded: options.ending === 'open',
   };
 };
 
@@ -139,11 +141,7 @@ export const engraveLines = (
   const input = measureScore(score, scale);
   const breaks = options.isSingleLine
     ? [0, columns.length]
-    : breakLines(
-        input,
-        getPreferredMeasureCount(options),
-        options.ending === 'open' ? Infinity : options.visibleLineCount,
-      );
+    : breakLines(input, options.visibleLineCount);
 
   const lines = breaks
     .slice(1)

@@ -1,3 +1,4 @@
+import { isSameTriplet } from './beamGroups';
 import type { Column } from './columns';
 import { getMinLineWidth, type Spacing } from './spacing';
 import type { Meter } from '../music/ticks';
@@ -5,8 +6,10 @@ import type { Meter } from '../music/ticks';
 /** Costs are in squared measures of deviation from the preferred line length. */
 const HALF_MEASURE_BREAK_COST = 1;
 const BEAT_BREAK_COST = 8;
-/** Outweighs every other cost, so that the fewest lines win. */
-const COMPACT_LINE_COST = 1000;
+/** A short last line is a lesser fault than a short line elsewhere. */
+const SHORT_LAST_LINE_WEIGHT = 0.5;
+/** Tried in turn to reduce the number of lines. The last outweighs every other cost. */
+const LINE_COSTS = [0, 1, 4, 16, 1000];
 
 export type LineBreakInput = {
   columns: readonly Column[];
@@ -15,6 +18,9 @@ export type LineBreakInput = {
   /** Width left for columns after the clef and signatures. */
   firstLineWidth: number;
   lineWidth: number;
+  preferredMeasureCount: number;
+  /** Music being written keeps its breaks as its last line grows. */
+  isOpenEnded: boolean;
 };
 
 const fitsOnLine = (
@@ -25,9 +31,15 @@ const fitsOnLine = (
   getMinLineWidth(spacing, startIndex, endIndex) <=
   (startIndex === 0 ? firstLineWidth : lineWidth);
 
+/** In 6/8 a triplet can hide the second pulse, so its edges count as beats too. */
+const startsBeat = (previous: Column, column: Column, meter: Meter): boolean =>
+  previous.value?.isTriplet || column.value?.isTriplet
+    ? !isSameTriplet(previous, column)
+    : column.startTick % meter.pulseTicks === 0;
+
 /**
  * Column indexes at which a line may start, then `columns.length`: barlines,
- * and the pulses of a measure that is too wide for a line.
+ * and the beats of a measure that is too wide for a line.
  */
 const listBreakCandidates = (input: LineBreakInput): number[] => {
   const { columns, meter } = input;
@@ -45,7 +57,7 @@ const listBreakCandidates = (input: LineBreakInput): number[] => {
         innerIndex < index;
         innerIndex++
       ) {
-        if (columns[innerIndex].startTick % meter.pulseTicks === 0) {
+        if (startsBeat(columns[innerIndex - 1], columns[innerIndex], meter)) {
           candidates.push(innerIndex);
         }
       }
@@ -94,10 +106,10 @@ const getBreakCost = (column: Column | undefined, meter: Meter): number => {
 /** The cheapest breaks, by dynamic programming over the candidates. */
 const findCheapestBreaks = (
   input: LineBreakInput,
-  preferredMeasureCount: number,
   lineCost: number,
 ): number[] => {
-  const { columns, meter } = input;
+  const { columns, meter, preferredMeasureCount } = input;
+  const lastLineWeight = input.isOpenEnded ? 0 : SHORT_LAST_LINE_WEIGHT;
   const candidates = listBreakCandidates(input);
   const costs = [0];
   const predecessors = [0];
@@ -112,7 +124,8 @@ const findCheapestBreaks = (
       const excess =
         countMeasures(columns, candidates[start], candidates[end], meter) -
         preferredMeasureCount;
-      const lengthCost = isLastLine && excess < 0 ? 0 : excess * excess;
+      const lengthCost =
+        excess * excess * (isLastLine && excess < 0 ? lastLineWeight : 1);
       const cost = costs[start] + lineCost + breakCost + lengthCost;
       if (cost < costs[end]) {
         costs[end] = cost;
@@ -143,12 +156,15 @@ const findCheapestBreaks = (
  */
 export const breakLines = (
   input: LineBreakInput,
-  preferredMeasureCount: number,
   maxLineCount: number,
 ): number[] => {
-  const breaks = findCheapestBreaks(input, preferredMeasureCount, 0);
-  return breaks.length - 1 > maxLineCount &&
-    countFewestLines(input) <= maxLineCount
-    ? findCheapestBreaks(input, preferredMeasureCount, COMPACT_LINE_COST)
-    : breaks;
+  const canFit = !input.isOpenEnded && countFewestLines(input) <= maxLineCount;
+  let breaks: number[] = [];
+  for (const lineCost of LINE_COSTS) {
+    breaks = findCheapestBreaks(input, lineCost);
+    if (!canFit || breaks.length - 1 <= maxLineCount) {
+      break;
+    }
+  }
+  return breaks;
 };
