@@ -1,10 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import {
-  startAudio,
-  STEADY_OFFSETS_MS,
-  tapClicks,
-} from './support/calibration';
+import { startAudio } from './support/audio';
+import { STEADY_OFFSETS_MS, tapClicks } from './support/calibration';
 
 test('measures touches that follow the playing audio by 180 ms', async ({
   page,

@@ -1,8 +1,23 @@
 import type { AudioFile, AudioOutput, AudioPlayer } from '@/types/audioOutput';
 
+/** Unlike a timer, a message has no minimum delay. */
+const waitForNextTask = (): Promise<unknown> =>
+  new Promise(resolve => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = resolve;
+    port2.postMessage(null);
+  });
+
 /** Decodes in a later task, as the phone's file system does, so that input is handled between writes. */
-const decodeBase64 = async (base64: string): Promise<ArrayBuffer> =>
-  (await fetch(`data:application/octet-stream;base64,${base64}`)).arrayBuffer();
+const decodeBase64 = async (base64: string): Promise<ArrayBuffer> => {
+  await waitForNextTask();
+  const binaryText = atob(base64);
+  const bytes = new Uint8Array(binaryText.length);
+  for (let index = 0; index < bytes.length; index++) {
+    bytes[index] = binaryText.charCodeAt(index);
+  }
+  return bytes.buffer;
+};
 
 const createPlayer = (audio: HTMLAudioElement): AudioPlayer => ({
   // A refused request leaves the position at 0, which the caller reports as a failure.

@@ -1,8 +1,5 @@
-import {
-  startAudio,
-  STEADY_OFFSETS_MS,
-  tapClicks,
-} from '../support/calibration';
+import { startAudio } from '../support/audio';
+import { STEADY_OFFSETS_MS, tapClicks } from '../support/calibration';
 
 const ERRATIC_OFFSETS_MS = [0, 300, 90, 410, -80, 200, 20, 350, 150, 260];
 

@@ -6,20 +6,6 @@ export const STEADY_OFFSETS_MS = [
   205, 170, 190, 160, 185, 215, 175, 150, 180, 195, 165, 180,
 ];
 
-/** Presses `startButton` and returns a handle to the audio element, once it has played for a while. */
-export const startAudio = async (page, startButton) => {
-  await page.evaluate(() => {
-    const { play } = HTMLMediaElement.prototype;
-    HTMLMediaElement.prototype.play = function () {
-      window.playingAudio = this;
-      return play.call(this);
-    };
-  });
-  await startButton.tap();
-  await page.waitForFunction(() => window.playingAudio?.currentTime > 0.5);
-  return page.evaluateHandle(() => window.playingAudio);
-};
-
 /** Touches `pad` after each click, with a timestamp exactly `offsetsMs[index]` after it. */
 export const tapClicks = async (page, audio, pad, offsetsMs) => {
   const session = await page.context().newCDPSession(page);

@@ -88,17 +88,17 @@ export function* encodeAudioProgram(
     renderCountIn(listCountInClicks(program), layout.leadSampleCount),
   );
 
-  const repeatedChunks: EncodedChunk[] = [];
+  let passBase64 = '';
   for (const chunk of encodeChunks(
     renderPass(program.timeline, program.sound, layout.passSampleCount),
   )) {
     if (layout.passCount > 1) {
-      repeatedChunks.push(chunk);
+      passBase64 += chunk.base64;
     }
     yield chunk;
   }
   for (let passIndex = 1; passIndex < layout.passCount; passIndex++) {
-    yield* repeatedChunks;
+    yield { base64: passBase64, sampleCount: layout.passSampleCount };
   }
 
   yield* encodeChunks(renderSilence(layout.tailSampleCount));

@@ -1,7 +1,7 @@
 import { MAX_CHORD_VOLUME } from '@/domain/limits';
 import { convertMidiToHz } from '@/domain/theory/pitch';
 import type { Settings } from '@/types/settings';
-import type { Timeline, TimelineClick } from '@/types/timeline';
+import type { Timeline, TimelineClick, TimelineEvent } from '@/types/timeline';
 
 import { renderBrassTone, writeBrassNote, type BrassTone } from './brass';
 import { renderClick } from './click';
@@ -24,6 +24,7 @@ const CLICK_PEAK = 0.22 * FULL_SCALE;
 /** The count-in sounds alone. */
 const COUNT_IN_CLICK_PEAK = 0.7 * FULL_SCALE;
 
+/** A multiple of 3, so that a full chunk has no base64 padding and encoded chunks can be joined. */
 const CHUNK_SAMPLE_COUNT = SAMPLE_RATE_HZ;
 /** Bounds the cache at about 6 MB, with the longest measures. */
 const MAX_CACHED_CHORD_COUNT = 24;
@@ -47,10 +48,7 @@ export const addSamples = (
 };
 
 const listMelodyVoices = (
-  events: Pick<
-    Timeline['events'][number],
-    'startMs' | 'endMs' | 'concertMidi'
-  >[],
+  events: Pick<TimelineEvent, 'startMs' | 'endMs' | 'concertMidi'>[],
   { instrument, a4Hz }: Pick<SoundSettings, 'instrument' | 'a4Hz'>,
 ): Voice[] => {
   const tones = new Map<number, BrassTone>();

@@ -99,7 +99,7 @@ export const CalibrationScreen = (): ReactNode => {
             {t('explanation')}
           </AppText>
           <OffsetSettings />
-          {isLandscape && buttons}
+          {isLandscape && <View style={styles.columnFooter}>{buttons}</View>}
         </View>
         <View style={isLandscape ? styles.column : styles.panel}>
           <MeasurementPanel calibration={calibration} />
@@ -113,7 +113,8 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.md },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
-  controls: { justifyContent: 'space-between', gap: SPACING.md },
+  columnFooter: { marginTop: 'auto' },
+  controls: { gap: SPACING.md },
   panel: { flexGrow: 1 },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   rowButton: { flexGrow: 1 },
