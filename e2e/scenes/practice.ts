@@ -1,0 +1,87 @@
+import { D_MAJOR_BEATS, openDMajor, playBeats } from '../support/practice';
+
+/** Wrong valves on both C♯5s and on C♯4. */
+const FLAWED_BEATS = D_MAJOR_BEATS.with(6, '2').with(9, '2').with(26, '12');
+const TWO_MEASURE_BEATS = D_MAJOR_BEATS.slice(0, 8);
+
+const openOptions = async context => {
+  await openDMajor(context);
+  await context.tap(context.t('practice:options.title'));
+};
+
+const openMeasureDrill = async context => {
+  const { page, t, tap } = context;
+  await openOptions(context);
+  await tap(t('practice:options.startDrill'));
+  await page.getByText(t('practice:drill.notScored')).waitFor();
+};
+
+const playToResult = async (context, beats) => {
+  const { page, t } = context;
+  await openDMajor(context);
+  const fingers = await playBeats(page, t('play'), beats);
+  await page.getByRole('button', { name: t('retry') }).waitFor();
+  await fingers.holdValves('0');
+};
+
+const playDrillLoop = async (context, beats, delayMs) => {
+  const { page, t, tap } = context;
+  await openMeasureDrill(context);
+  const fingers = await playBeats(page, t('play'), beats, delayMs);
+  await fingers.holdValves('0');
+  await tap(t('stop'));
+  await page.getByRole('button', { name: t('retry') }).waitFor();
+};
+
+const startLearnMode = async context => {
+  const { t, tap } = context;
+  await openOptions(context);
+  await tap(t('practice:learnMode'), 'switch');
+  await tap(t('practice:options.hintModes.never'), 'radio');
+  await tap(t('done'));
+  await tap(t('play'));
+};
+
+export const scenes = [
+  { name: 'practice-ready', query: 'attemptCount=60', open: openDMajor },
+  {
+    name: 'practice-note',
+    open: async context => {
+      await openDMajor(context);
+      await context.tap('F♯4');
+    },
+  },
+  {
+    name: 'practice-playing',
+    open: async context => {
+      const beats = D_MAJOR_BEATS.slice(0, 11).with(6, '2');
+      await openDMajor(context);
+      await playBeats(context.page, context.t('play'), beats);
+    },
+  },
+  { name: 'practice-options', open: openOptions },
+  { name: 'practice-learn', open: startLearnMode },
+  { name: 'practice-drill', open: openMeasureDrill },
+  {
+    name: 'practice-result-misses',
+    open: context => playToResult(context, FLAWED_BEATS),
+  },
+  {
+    name: 'practice-result-clean',
+    open: context => playToResult(context, D_MAJOR_BEATS),
+  },
+  {
+    name: 'practice-result-loop',
+    open: context =>
+      playDrillLoop(context, [
+        ...TWO_MEASURE_BEATS,
+        ...TWO_MEASURE_BEATS.with(0, '1'),
+        '13',
+        '12',
+      ]),
+  },
+  {
+    name: 'practice-result-late',
+    open: context => playDrillLoop(context, [...TWO_MEASURE_BEATS, '13'], 370),
+  },
+];
