@@ -3,20 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { queryRow } from '../support/library';
 import {
   advanceTo,
-  buildEvenMusic,
   getFirstNoteMs,
+  listNoteLabels,
   openImportedMusic,
   openScale,
   playOpenSong,
   queryCurrentNoteLabel,
-  repeatItems,
-  RUN_MIDIS,
   swipeStaff,
 } from '../support/practice';
 import { press, renderApp, restartApp } from '../support/renderApp';
-
-const listNoteLabels = () =>
-  screen.getAllByLabelText(/, valves /).map(note => note.props['aria-label']);
+import { buildEvenMusic, repeatItems, RUN_MIDIS } from '../support/scoring';
 
 const leavePractice = async () => {
   await press('Close');

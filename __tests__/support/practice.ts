@@ -6,16 +6,16 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
-import { buildMeasures } from '@/domain/music/events';
-import { TICKS_PER_QUARTER } from '@/domain/music/ticks';
-import { convertWrittenToConcert } from '@/domain/theory/pitch';
-import { readSongAttempts } from '@/services/history/attemptRepository';
+import { readActivityLog } from '@/services/history/activityRepository';
 import { createRecordStore } from '@/services/storage/recordStore';
 
 import { createFakeServices } from './createFakeServices';
 import { importFile, pressRow } from './library';
 import { advanceTime, press, renderApp } from './renderApp';
+import { buildEvenMusic, RUN_FINGERINGS, RUN_MIDIS } from './scoring';
 import { FakeBilling } from '../../dev/fakes/FakeBilling';
+
+export { buildEvenMusic };
 
 const READ_INTERVAL_MS = 100;
 /** The silence at the start of every audio file. */
@@ -36,8 +36,8 @@ export const openScale = async (title = 'D major') => {
   await pressRow(title);
 };
 
-export const readAttempts = (services, songId) =>
-  readSongAttempts(createRecordStore(services.storage), songId);
+export const readAttempts = async services =>
+  (await readActivityLog(createRecordStore(services.storage))).attempts;
 
 export const swipeStaff = async direction => {
   const translation = SWIPE_TRANSLATIONS[direction];
@@ -72,6 +72,12 @@ export const holdValves = digits =>
   digits === '0'
     ? fireTouch('touchEnd', [])
     : fireTouch('touchStart', [...digits].map(getValveCenter));
+
+/** Such as "F♯4, valves 2, missed", for the notes in view. */
+export const listNoteLabels = () =>
+  screen
+    .getAllByLabelText(/^[A-G]\S*\d(,|$)/)
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 
 export const queryCurrentNoteLabel = () =>
   screen.queryByLabelText(/^Current (note|rest)/)?.props['aria-label'] ?? null;
@@ -125,30 +131,6 @@ export const performFingerings = async (fingerings, startMs, noteMs) => {
 
 export const waitForResult = () => advanceTime(RESULT_DELAY_MS);
 
-/** Written D4, E4, F4 and A♭4: every note needs a different, closed fingering. */
-export const RUN_MIDIS = [62, 64, 65, 68];
-export const RUN_FINGERINGS = ['13', '12', '1', '23'];
-
-/** Music in written C major and 4/4, with one note of `durationBeats` for each of `writtenMidis`. */
-export const buildEvenMusic = (writtenMidis, durationBeats = 1) => ({
-  concertKey: 10,
-  mode: 'major' as const,
-  tempoBpm: 120,
-  timeSig: '4/4' as const,
-  measures: buildMeasures(
-    writtenMidis.map((writtenMidi, index) => ({
-      startTick: index * durationBeats * TICKS_PER_QUARTER,
-      durationTicks: durationBeats * TICKS_PER_QUARTER,
-      concertMidi: writtenMidi && convertWrittenToConcert(writtenMidi),
-      accidental: 'none',
-    })),
-    '4/4',
-  ),
-});
-
-export const repeatItems = (items, repeatCount) =>
-  Array.from({ length: repeatCount }, () => items).flat();
-
 /** Launches on Standard with `music` imported as "Run", and opens it as written. */
 export const openImportedMusic = async (
   music = buildEvenMusic(RUN_MIDIS),
@@ -164,4 +146,29 @@ export const openImportedMusic = async (
   await importFile(services, { ...music, title: 'Run', defaultTranspose: 0 });
   await pressRow('Run');
   return services;
+};
+
+/** Presses Play and performs `fingerings` as even notes of `noteMs` at 120 BPM. */
+export const playFingerings = async (
+  services,
+  fingerings = RUN_FINGERINGS,
+  { noteMs = 500, delayMs = 0 } = {},
+) => {
+  await press('Play');
+  const startMs = getFirstNoteMs(services, 120) + delayMs;
+  await performFingerings(fingerings, startMs, noteMs);
+};
+
+/** As `playFingerings`, and then waits for the result sheet. */
+export const playToResult = async (services, fingerings?, timing?) => {
+  await playFingerings(services, fingerings, timing);
+  await holdValves('0');
+  await waitForResult();
+};
+
+/** Starts and ends with the options sheet closed. */
+export const chooseOption = async (name, role = 'switch') => {
+  await press('Practice options');
+  await press(name, role);
+  await press('Done');
 };

@@ -24,6 +24,7 @@ const MOUSE_FINGER_ID = 'mouse';
 /** Keyed by `KeyboardEvent.code` or `MOUSE_FINGER_ID`. */
 const emulatedFingers = new Map<string, Finger>();
 let screenFingers: Touch[] = [];
+let touchedControl: Element | null = null;
 
 /** Screens lower in the navigation stack stay in the document, without a layout box. */
 const findVisibleElement = (testId: string): Element | undefined =>
@@ -92,6 +93,16 @@ const stopEmulatedTouch = (event: Event): void => {
   }
 };
 
+const findControl = ({ target }: Event): Element | null =>
+  target instanceof Element ? target.closest('[role], input') : null;
+
+/** A browser sends a tap's click to whatever is at that point by then, such as a sheet that the tap opened. */
+const stopMisdirectedClick = (event: PointerEvent): void => {
+  if (event.pointerType === 'touch' && findControl(event) !== touchedControl) {
+    event.stopPropagation();
+  }
+};
+
 export const installTouchInput = (): void => {
   // A pinch zoom would cancel the touches. Scroll views keep their own panning.
   document.body.style.touchAction = 'none';
@@ -104,6 +115,14 @@ export const installTouchInput = (): void => {
   window.addEventListener('pointerdown', handlePointer, options);
   window.addEventListener('pointermove', handlePointer, options);
   window.addEventListener('pointerup', handlePointer, options);
+  window.addEventListener(
+    'pointerdown',
+    event => {
+      touchedControl = findControl(event);
+    },
+    options,
+  );
+  window.addEventListener('click', stopMisdirectedClick, options);
   window.addEventListener('keydown', handleKeyDown);
   window.addEventListener('keyup', event => liftFinger(event.code, event));
   window.addEventListener('blur', event =>

@@ -57,18 +57,14 @@ export const PracticeStaff = ({
   // A section's pickup lies in the measure before its range, so the count starts from the end.
   const firstMeasureNumber =
     lastMeasureIndex + 2 - passage.music.measures.length;
-  // The music rests at its first event in the count-in, and at its last one after a pass.
+  // The first event during the count-in, and the last one after a pass.
   const playedEventIndex = Math.min(
     progress.results.length,
     passage.timeline.events.length - 1,
   );
 
   return (
-    <SwipeArea
-      isPlaying={isActive}
-      onHorizontalSwipe={changeTempo}
-      onVerticalSwipe={changeKey}
-    >
+    <SwipeArea onHorizontalSwipe={changeTempo} onVerticalSwipe={changeKey}>
       <Panel padded={false} style={styles.panel}>
         <Staff
           music={passage.music}

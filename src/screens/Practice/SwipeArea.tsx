@@ -6,7 +6,6 @@ const ACTIVATION_DISTANCE = 16;
 const MIN_SWIPE_DISTANCE = 40;
 
 type SwipeAreaProps = PropsWithChildren<{
-  isPlaying: boolean;
   /** Right is 1. */
   onHorizontalSwipe: (direction: 1 | -1) => void;
   /** Up is 1. */
@@ -14,7 +13,6 @@ type SwipeAreaProps = PropsWithChildren<{
 }>;
 
 export const SwipeArea = ({
-  isPlaying,
   onHorizontalSwipe,
   onVerticalSwipe,
   children,
@@ -23,8 +21,8 @@ export const SwipeArea = ({
     testID: 'staff-swipe',
     disableReanimated: true,
     minDistance: ACTIVATION_DISTANCE,
-    // While stopped, a swipe must not also press a note. During play it must not release the valves.
-    cancelsJSResponder: !isPlaying,
+    // By default an activated gesture cancels every touch, which would release the valves.
+    cancelsJSResponder: false,
     onDeactivate: ({ translationX, translationY, canceled }) => {
       const distanceX = Math.abs(translationX);
       const distanceY = Math.abs(translationY);

@@ -70,7 +70,9 @@ export const StatsButton = ({
   onPress: () => void;
 }): ReactNode => {
   const { t } = useTranslation('practice');
-  return <IconButton icon={ChartLine} label={t('stats')} onPress={onPress} />;
+  return (
+    <IconButton icon={ChartLine} label={t('songStats')} onPress={onPress} />
+  );
 };
 
 export const BackButton = (): ReactNode => {

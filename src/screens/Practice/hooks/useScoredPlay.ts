@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { v4 as createUuid } from 'uuid';
 
 import { useLatencyOffset } from '@/hooks/useLatencyOffset';
@@ -6,7 +6,7 @@ import { usePlayback, type Playback } from '@/hooks/usePlayback';
 import type { PlaybackEndReason } from '@/services/playback/PlaybackController';
 import type { PlaybackRun } from '@/services/playback/playbackRun';
 import type { CompletedPass, Passage } from '@/services/practice/completedPass';
-import type { RunEndReason } from '@/services/practice/run';
+import type { RunEndReason, StopRun } from '@/services/practice/run';
 import { startScoredRun } from '@/services/practice/scoredRun';
 import type { ValveLog } from '@/services/practice/valveLog';
 import { useServices } from '@/store/ServicesContext';
@@ -43,11 +43,17 @@ export const useScoredPlay = ({
   const { clock } = useServices();
   const { selectedAlternates } = useSettings().settings;
   const { offsetMs } = useLatencyOffset();
+  const stopCurrentRun = useRef<StopRun | null>(null);
   const playback = usePlayback(isEnabled ? passage.timeline : null, {
     countIn: true,
     passCount: isLooping ? 'loop' : 1,
     preload: true,
-    onEnd,
+    onEnd: reason => {
+      // Not left to the effect's cleanup: in a suspended app that runs when the
+      // clock is past the end of the pass, which would then count as complete.
+      stopCurrentRun.current?.();
+      onEnd(reason);
+    },
   });
 
   const reportPass = useEffectEvent(onPassComplete);
@@ -83,6 +89,7 @@ export const useScoredPlay = ({
       return;
     }
     const stopRun = followRun(run);
+    stopCurrentRun.current = stopRun;
     return () => {
       stopRun();
       sink.resetFeedback();

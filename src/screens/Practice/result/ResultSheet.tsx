@@ -12,6 +12,7 @@ import { GradientFill } from '@/components/GradientFill';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
+import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import type { AttemptRewards } from '@/services/history/historyRepository';
 import type { CompletedPass } from '@/services/practice/completedPass';
@@ -22,6 +23,17 @@ import { PassList } from './PassList';
 import { ResultSummary } from './ResultSummary';
 
 const DELAY_ROUNDING_MS = 10;
+
+const ResultBackground = (): ReactNode => {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.card }]}>
+      <View style={styles.gradient}>
+        <GradientFill direction="vertical" />
+      </View>
+    </View>
+  );
+};
 
 type CalibrationOfferProps = { delayMs: number; onPress: () => void };
 
@@ -85,7 +97,7 @@ export const ResultSheet = ({
   return (
     <Sheet
       onClose={onClose}
-      background={<GradientFill direction="vertical" />}
+      background={<ResultBackground />}
       footer={
         <View style={styles.actions}>
           <AppButton
@@ -137,6 +149,7 @@ export const ResultSheet = ({
 };
 
 const styles = StyleSheet.create({
+  gradient: { height: 260 },
   content: { gap: SPACING.md },
   columns: { flexDirection: 'row', gap: SPACING.sm },
   summaryColumn: { flex: 2 },
