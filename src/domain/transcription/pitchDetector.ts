@@ -90,7 +90,7 @@ export const createPitchDetector = (a4Hz: number): PitchDetector => {
     const firstLag = Math.ceil(period) - FINE_LAG_COUNT / 2;
     correlate(frame, firstLag, FINE_WINDOW_SAMPLE_COUNT, fineCorrelations);
     return (
-      findPeaks(fineCorrelations, firstLag).at(0) ?? { lag: period, height: 0 }
+      findPeaks(fineCorrelations, firstLag)[0] ?? { lag: period, height: 0 }
     );
   };
 

@@ -67,18 +67,15 @@ const findEndStep = (
       );
 
 /**
- * Puts `notes`, timed from beat zero, on the sixteenth grid. Notes of the
- * count-in are left out, and the gaps between the events are rests.
+ * Puts `notes`, timed from beat zero, on the sixteenth grid. The gaps
+ * between the returned events are rests.
  */
 export const quantizeNotes = (
   notes: readonly DetectedNote[],
   tickDurationMs: number,
 ): MusicEvent[] => {
   const stepMs = STEP_TICKS * tickDurationMs;
-  const placedNotes = placeOnsets(
-    notes.filter(note => note.endMs > 0),
-    stepMs,
-  );
+  const placedNotes = placeOnsets(notes, stepMs);
   return placedNotes.map((note, index) => ({
     startTick: note.startStep * STEP_TICKS,
     durationTicks:

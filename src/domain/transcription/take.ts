@@ -5,17 +5,15 @@ import {
   type MusicEvent,
 } from '@/domain/music/events';
 import { getTickDurationMs, METERS } from '@/domain/music/ticks';
-import type { Music } from '@/types/song';
+import type { Music, TimeSignature } from '@/types/song';
 
 const MAX_TAKE_DURATION_MS = 5 * 60_000;
+const BLOCK_MEASURE_COUNT = 12;
 
 /** What the player chooses before recording. */
 export type TakeSetup = Omit<Music, 'measures'>;
 
-export const getMeasureDurationMs = ({
-  timeSig,
-  tempoBpm,
-}: TakeSetup): number =>
+const getMeasureDurationMs = ({ timeSig, tempoBpm }: TakeSetup): number =>
   METERS[timeSig].measureTicks * getTickDurationMs(timeSig, tempoBpm);
 
 /** Five minutes, or less where they exceed a song's measures. The last note may round into one more. */
@@ -45,4 +43,18 @@ export const buildTakeMusic = (
     measures: buildMeasures(shiftedNotes, timeSig),
   });
   return { ...setup, measures: buildMeasures(events, timeSig) };
+};
+
+/** The notes of the last two blocks of measures, which bounds the cost of engraving a long take. */
+export const listRecentNotes = (
+  notes: readonly MusicEvent[],
+  timeSig: TimeSignature,
+): MusicEvent[] => {
+  const blockTicks = BLOCK_MEASURE_COUNT * METERS[timeSig].measureTicks;
+  const lastBlockIndex = Math.floor(
+    (notes.at(-1)?.startTick ?? 0) / blockTicks,
+  );
+  return notes.filter(
+    note => note.startTick >= (lastBlockIndex - 1) * blockTicks,
+  );
 };
