@@ -5,7 +5,7 @@ import { splitIntoChunks } from '@/utils/collections';
 const MAX_POINT_COUNT = 40;
 
 /** One attempt, or the average of consecutive attempts in a long history. */
-export type AttemptPoint = {
+type AttemptPoint = {
   attempts: Attempt[];
   averagePct: number;
   isClean: boolean;

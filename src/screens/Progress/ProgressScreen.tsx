@@ -23,8 +23,7 @@ export const ProgressScreen = (): ReactNode => {
     <ScreenLayout header={<ScreenHeader title={t('common:tabs.Progress')} />}>
       {totals.attemptCount > 0 ? (
         <>
-          <StreakCard />
-          <TrendSection />
+          <TrendSection header={<StreakCard />} />
           <WeakestChanges />
         </>
       ) : (

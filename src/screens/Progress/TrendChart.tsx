@@ -27,7 +27,7 @@ import type { DailyActivity } from '@/types/history';
 /** Distance between labelled buckets, counted from the latest. */
 const LABEL_INTERVALS: Record<TrendPeriod, number> = {
   day: 1,
-  week: 3,
+  week: 4,
   month: 2,
 };
 

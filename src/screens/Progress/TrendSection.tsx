@@ -15,6 +15,7 @@ import {
   type TrendPeriod,
 } from '@/domain/progress/trends';
 import { useHistoryQuery } from '@/hooks/useHistoryQuery';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { readDailyActivity } from '@/services/history/activityRepository';
 import type { RecordReader } from '@/services/storage/recordStore';
 import { useHistory } from '@/store/HistoryContext';
@@ -22,11 +23,17 @@ import { SPACING } from '@/theme/theme';
 
 import { TrendChart } from './TrendChart';
 
-/** The height with a chart, so that nothing below moves when it loads. */
-const PANEL_HEIGHT = 276;
+/** Reserved, so that nothing below moves when the chart loads. */
+const CHART_HEIGHT = 206;
 
-export const TrendSection = (): ReactNode => {
+type TrendSectionProps = {
+  /** Shown above the controls, which are beside the chart in landscape. */
+  header: ReactNode;
+};
+
+export const TrendSection = ({ header }: TrendSectionProps): ReactNode => {
   const { t } = useTranslation('progress');
+  const isLandscape = useIsLandscape();
   const { today } = useHistory();
   const [period, setPeriod] = useState<TrendPeriod>('day');
   const [metric, setMetric] = useState<TrendMetric>('accuracy');
@@ -38,54 +45,64 @@ export const TrendSection = (): ReactNode => {
     ),
   );
 
+  const metricChoices = (
+    <View
+      role="radiogroup"
+      aria-label={t('trend.metricLabel')}
+      style={styles.metrics}
+    >
+      {TREND_METRICS.map(value => (
+        <PillButton
+          key={value}
+          label={t(`trend.metrics.${value}`)}
+          checked={value === metric}
+          onPress={() => setMetric(value)}
+        />
+      ))}
+    </View>
+  );
+
   return (
-    <>
-      <SegmentedControl
-        label={t('trend.periodLabel')}
-        options={TREND_PERIODS.map(value => ({
-          value,
-          label: t(`trend.periods.${value}`),
-        }))}
-        value={period}
-        onChange={setPeriod}
-      />
-      <Panel style={styles.panel}>
-        <View
-          role="radiogroup"
-          aria-label={t('trend.metricLabel')}
-          style={styles.metrics}
-        >
-          {TREND_METRICS.map(value => (
-            <PillButton
-              key={value}
-              label={t(`trend.metrics.${value}`)}
-              checked={value === metric}
-              onPress={() => setMetric(value)}
+    <View style={[styles.group, isLandscape && styles.columns]}>
+      <View style={[styles.group, isLandscape && styles.column]}>
+        {header}
+        <SegmentedControl
+          label={t('trend.periodLabel')}
+          options={TREND_PERIODS.map(value => ({
+            value,
+            label: t(`trend.periods.${value}`),
+          }))}
+          value={period}
+          onChange={setPeriod}
+        />
+        {isLandscape && metricChoices}
+      </View>
+      <Panel style={[styles.panel, isLandscape && styles.column]}>
+        {!isLandscape && metricChoices}
+        <View style={styles.chart}>
+          {activity.status === 'loading' && <LoadingState />}
+          {activity.status === 'error' && (
+            <HistoryReadError onRetry={activity.retry} />
+          )}
+          {activity.status === 'loaded' && (
+            <TrendChart
+              key={period}
+              activity={activity.value}
+              period={period}
+              metric={metric}
             />
-          ))}
+          )}
         </View>
-        {activity.status === 'loading' && <LoadingState />}
-        {activity.status === 'error' && (
-          <HistoryReadError onRetry={activity.retry} />
-        )}
-        {activity.status === 'loaded' && (
-          <TrendChart
-            key={period}
-            activity={activity.value}
-            period={period}
-            metric={metric}
-          />
-        )}
       </Panel>
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: {
-    minHeight: PANEL_HEIGHT,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
+  group: { gap: SPACING.md },
+  columns: { flexDirection: 'row' },
+  column: { width: '50%', flexShrink: 1 },
+  panel: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  chart: { minHeight: CHART_HEIGHT },
   metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

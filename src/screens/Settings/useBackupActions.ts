@@ -40,18 +40,14 @@ export const useBackupActions = (): BackupActions => {
   const showFailure = (operation: BackupOperation, detail: string): void =>
     showToast({ message: t(`${operation}.failed`), detail, isError: true });
 
-  const runOperation = async (
+  const startOperation = (
     operation: BackupOperation,
     task: () => Promise<void>,
-  ): Promise<void> => {
+  ): void => {
     setActiveOperation(operation);
-    try {
-      await task();
-    } catch {
-      showFailure(operation, t(`${operation}.failedDetail`));
-    } finally {
-      setActiveOperation(null);
-    }
+    task()
+      .catch(() => showFailure(operation, t(`${operation}.failedDetail`)))
+      .finally(() => setActiveOperation(null));
   };
 
   const shareBackup = async (): Promise<void> => {
@@ -119,10 +115,10 @@ export const useBackupActions = (): BackupActions => {
   return {
     activeOperation,
     openedBackup,
-    shareBackup: () => runOperation('backUp', shareBackup),
-    openBackup: () => runOperation('open', openBackup),
+    shareBackup: () => startOperation('backUp', shareBackup),
+    openBackup: () => startOperation('open', openBackup),
     restoreBackup: backup =>
-      runOperation('restore', () => restoreBackup(backup)),
+      startOperation('restore', () => restoreBackup(backup)),
     // A running restore cannot be cancelled, so its sheet stays open.
     closeBackup: () => activeOperation === null && setOpenedBackup(null),
   };

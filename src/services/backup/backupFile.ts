@@ -68,7 +68,7 @@ export type BackupProblem =
   | 'damagedHistory'
   | 'damaged';
 
-export type BackupParseResult = { backup: Backup } | { problem: BackupProblem };
+type BackupParseResult = { backup: Backup } | { problem: BackupProblem };
 
 /** `trim` also removes a byte-order mark. */
 const jsonSchema = v.pipe(v.string(), v.trim(), v.parseJson());

@@ -12,7 +12,7 @@ import { readSettings, writeSettings } from '../settingsRepository';
 import { readSongTempo, writeSongTempo } from '../songTempoRepository';
 import type { RecordReader, Transaction } from '../storage/recordStore';
 
-export type RestoreCounts = {
+type RestoreCounts = {
   addedSongCount: number;
   addedAttemptCount: number;
 };
