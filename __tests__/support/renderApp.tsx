@@ -39,7 +39,9 @@ export const resizeWindow = size =>
 
 /** Presses the one element with `role` and accessible `name`. */
 export const press = async (name, role = 'button') => {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  await act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
   await advanceTime();
 };
 
