@@ -24,6 +24,7 @@ body,
 body {
   overflow: hidden;
   user-select: none;
+  font-synthesis: none;
   -webkit-font-smoothing: antialiased;
 }
 #root {
