@@ -1,0 +1,106 @@
+import * as v from 'valibot';
+
+import type { EditorSong } from '@/domain/editor/editorSong';
+import {
+  MAX_TEMPO_BPM,
+  MAX_TRANSPOSE,
+  MIN_TEMPO_BPM,
+  MIN_TRANSPOSE,
+} from '@/domain/limits';
+import { METERS } from '@/domain/music/ticks';
+import { normalizeChordSymbol } from '@/domain/theory/chords';
+import {
+  ACCIDENTALS,
+  KEY_MODES,
+  TIME_SIGNATURES,
+  type SongSource,
+} from '@/types/song';
+
+import { readRecordsByPrefix } from './storage/readRecords';
+import type { RecordFormat } from './storage/recordFormat';
+import type { RecordReader, Transaction } from './storage/recordStore';
+import { createIntegerSchema } from './storage/schemas';
+
+const DRAFT_KEY_PREFIX = 'draft/';
+
+/** Unsaved work in the editor. Unlike a stored song, it need not be valid. */
+export type Draft = {
+  /** One for each opening of the editor, so that no draft overwrites another. */
+  id: string;
+  /** The id of the edited song, or of the library that a new song is for. */
+  ownerId: string;
+  source: SongSource;
+  song: EditorSong;
+};
+
+const editorSongSchema = v.pipe(
+  v.object({
+    title: v.string(),
+    concertKey: createIntegerSchema(0, 11),
+    mode: v.picklist(KEY_MODES),
+    tempoBpm: createIntegerSchema(MIN_TEMPO_BPM, MAX_TEMPO_BPM),
+    timeSig: v.picklist(TIME_SIGNATURES),
+    defaultTranspose: createIntegerSchema(MIN_TRANSPOSE, MAX_TRANSPOSE),
+    openingKey: v.picklist(['easiest', 'fixed']),
+    pickupTicks: createIntegerSchema(0, Infinity),
+    notes: v.array(
+      v.object({
+        durationTicks: createIntegerSchema(1, Infinity),
+        concertMidi: v.nullable(createIntegerSchema(0, 127)),
+        accidental: v.picklist(ACCIDENTALS),
+      }),
+    ),
+    chords: v.array(
+      v.nullable(
+        v.pipe(
+          v.string(),
+          v.check(chord => normalizeChordSymbol(chord) === chord),
+        ),
+      ),
+    ),
+  }),
+  v.check(song => song.pickupTicks < METERS[song.timeSig].measureTicks),
+);
+
+const DRAFT_FORMAT: RecordFormat<Draft> = {
+  formatVersion: 1,
+  schema: v.object({
+    id: v.string(),
+    ownerId: v.string(),
+    source: v.picklist(['user', 'imported', 'transcribed']),
+    song: editorSongSchema,
+  }),
+};
+
+const getOwnerPrefix = (ownerId: string): string =>
+  `${DRAFT_KEY_PREFIX}${ownerId}/`;
+
+const getDraftKey = ({ ownerId, id }: Draft): string =>
+  getOwnerPrefix(ownerId) + id;
+
+export const readDrafts = async (
+  reader: RecordReader,
+  ownerId: string,
+): Promise<Draft[]> => {
+  const prefix = getOwnerPrefix(ownerId);
+  const drafts = await readRecordsByPrefix(reader, DRAFT_FORMAT, prefix);
+  return [...drafts.values()];
+};
+
+export const writeDraft = (transaction: Transaction, draft: Draft): void =>
+  transaction.write(DRAFT_FORMAT, getDraftKey(draft), draft);
+
+export const removeDraft = (transaction: Transaction, draft: Draft): void =>
+  transaction.remove(getDraftKey(draft));
+
+/** Removes the drafts of deleted songs and libraries. */
+export const removeOwnedDrafts = async (
+  transaction: Transaction,
+  ownerIds: readonly string[],
+): Promise<void> => {
+  const prefixes = ownerIds.map(getOwnerPrefix);
+  const keys = await transaction.listKeys(DRAFT_KEY_PREFIX);
+  keys
+    .filter(key => prefixes.some(prefix => key.startsWith(prefix)))
+    .forEach(key => transaction.remove(key));
+};
