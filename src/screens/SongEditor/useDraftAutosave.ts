@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   removeDraft,
@@ -7,7 +6,6 @@ import {
   type Draft,
 } from '@/services/draftRepository';
 import { useStorage } from '@/store/StorageContext';
-import { useShowToast } from '@/store/ToastContext';
 import { useAppStateChange } from '@/store/useAppStateChange';
 
 const AUTOSAVE_DELAY_MS = 400;
@@ -17,18 +15,16 @@ type AutosaveOptions = {
   hasChanges: boolean;
   /** Set during and after a save or discard, which remove the draft themselves. */
   isSuspended: boolean;
+  onWriteFailed: () => void;
 };
 
 /** Stores `draft` shortly after each change, and at once when the app leaves the foreground. */
 export const useDraftAutosave = (
   draft: Draft,
-  { hasChanges, isSuspended }: AutosaveOptions,
+  { hasChanges, isSuspended, onWriteFailed }: AutosaveOptions,
 ): void => {
-  const { t } = useTranslation('editor');
   const { recordStore } = useStorage();
-  const showToast = useShowToast();
   const isDraftStored = useRef(false);
-  const isFailureReported = useRef(false);
 
   const synchronizeDraft = (): void => {
     if (isSuspended || !(hasChanges || isDraftStored.current)) {
@@ -39,12 +35,7 @@ export const useDraftAutosave = (
       .runTransaction(transaction =>
         (hasChanges ? writeDraft : removeDraft)(transaction, draft),
       )
-      .catch(() => {
-        if (!isFailureReported.current) {
-          isFailureReported.current = true;
-          showToast({ message: t('draft.writeFailed'), isError: true });
-        }
-      });
+      .catch(onWriteFailed);
   };
 
   const handleChange = useEffectEvent(synchronizeDraft);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   CommonActions,
   useNavigation,
@@ -52,8 +52,19 @@ export const useEditorExit = ({
     'editing',
   );
   const [exitAction, setExitAction] = useState<NavigationAction>(BACK_ACTION);
+  const isWriteFailureReported = useRef(false);
 
-  useDraftAutosave(draft, { hasChanges, isSuspended: phase !== 'editing' });
+  useDraftAutosave(draft, {
+    hasChanges,
+    isSuspended: phase !== 'editing',
+    onWriteFailed: () => {
+      // Full storage fails after every note; one message is enough.
+      if (!isWriteFailureReported.current) {
+        isWriteFailureReported.current = true;
+        showToast({ message: t('draft.writeFailed'), isError: true });
+      }
+    },
+  });
 
   usePreventRemove(hasChanges && phase !== 'closed', ({ data }) => {
     setExitAction(data.action);
@@ -79,6 +90,7 @@ export const useEditorExit = ({
         showToast({ message: t('saved', { title }) });
         setPhase('closed');
       } catch {
+        isWriteFailureReported.current = true;
         showToast({
           message: t('saveFailed.title'),
           detail: t('saveFailed.message'),
