@@ -1,5 +1,6 @@
 import { buildMeasures } from '@/domain/music/events';
 import { SAMPLE_RATE_HZ } from '@/domain/synthesis/wav';
+import { buildClickTimeline } from '@/domain/timeline/buildTimeline';
 
 export const DEFAULT_SOUND = {
   instrument: 'trumpet',
@@ -7,6 +8,17 @@ export const DEFAULT_SOUND = {
   chordVolume: 60,
   metronome: true,
 };
+
+/** By default 200 ms of silence, 2 s of count-in and a pass of 2 s. */
+export const createProgram = overrides => ({
+  timeline: buildClickTimeline('4/4', 120),
+  sound: DEFAULT_SOUND,
+  countIn: true,
+  passCount: 1,
+  preload: false,
+  duringRecording: false,
+  ...overrides,
+});
 
 /** Consecutive `[concertMidi, durationTicks]` pairs; a quarter note has 12 ticks. */
 export const buildMelody = (

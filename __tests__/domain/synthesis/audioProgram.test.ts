@@ -6,25 +6,15 @@ import {
   getFileSampleCount,
 } from '@/domain/synthesis/audioProgram';
 import { encodeWavHeader, SAMPLE_RATE_HZ } from '@/domain/synthesis/wav';
-import {
-  buildClickTimeline,
-  buildTimeline,
-} from '@/domain/timeline/buildTimeline';
+import { buildTimeline } from '@/domain/timeline/buildTimeline';
 
 import {
   buildMelody,
+  createProgram,
   DEFAULT_SOUND,
   listOnsetsMs,
   listQuarterNotes,
 } from '../../support/audio';
-
-const createProgram = overrides => ({
-  timeline: buildClickTimeline('4/4', 120),
-  sound: DEFAULT_SOUND,
-  countIn: true,
-  passCount: 1,
-  ...overrides,
-});
 
 const decodeProgram = program => {
   const layout = computeAudioLayout(program);

@@ -11,7 +11,7 @@ import { FakeAudioOutput } from '../../../dev/fakes/FakeAudioOutput';
 import { FakeKeepAwake } from '../../../dev/fakes/FakeKeepAwake';
 import {
   buildMelody,
-  DEFAULT_SOUND,
+  createProgram,
   listOnsetsMs,
   listQuarterNotes,
 } from '../../support/audio';
@@ -29,17 +29,6 @@ const advancePolling = async durationMs => {
   }
   await advanceTimers(endMs - performance.now());
 };
-
-/** By default 200 ms of silence, 2 s of count-in and a pass of 2 s. */
-const createProgram = overrides => ({
-  timeline: buildClickTimeline('4/4', 120),
-  sound: DEFAULT_SOUND,
-  countIn: true,
-  passCount: 1,
-  preload: false,
-  duringRecording: false,
-  ...overrides,
-});
 
 const createPlayback = (programOverrides = {}, outputOverrides = {}) => {
   const audioOutput = Object.assign(new FakeAudioOutput(), outputOverrides);
