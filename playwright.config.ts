@@ -9,8 +9,6 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  // Some tests play in real time and need an otherwise idle browser.
-  workers: 1,
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}`,
@@ -21,7 +19,14 @@ export default defineConfig({
     launchOptions: LAUNCH_OPTIONS,
   },
   projects: [
-    { name: 'e2e', testMatch: '*.spec.ts' },
+    // Some of these tests play in real time, so they run alone.
+    { name: 'e2e', testMatch: '*.spec.ts', workers: 1 },
+    {
+      name: 'languages',
+      testMatch: 'e2e/languages.ts',
+      fullyParallel: true,
+      dependencies: ['e2e'],
+    },
     { name: 'screenshots', testMatch: 'screenshots.ts', fullyParallel: true },
   ],
   webServer: {

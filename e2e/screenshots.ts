@@ -1,5 +1,6 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
+import { findTextProblems } from './support/findTextProblems';
 import { openScene, SCENES } from './support/scenes';
 
 const ANIMATION_SETTLE_MS = 350;
@@ -30,6 +31,7 @@ for (const size of sizes) {
             path: `screenshots/${language}/${scene.name}_${size}_${colorScheme}.png`,
           });
         }
+        expect(await findTextProblems(page)).toEqual([]);
       });
     }
   });
