@@ -4,17 +4,9 @@ import { buildMeasures } from '@/domain/music/events';
 import { computeStaffLayout } from '@/domain/notation/computeStaffLayout';
 
 import { parseWrittenKey } from './theory';
+import { SMALL_VIEWPORTS } from '../../scripts/songChecks/overlaps';
 
-export const PORTRAIT_STAFF = {
-  widthDp: 326,
-  heightDp: 468,
-  visibleLineCount: 4,
-};
-export const LANDSCAPE_STAFF = {
-  widthDp: 606,
-  heightDp: 240,
-  visibleLineCount: 2,
-};
+export const [PORTRAIT_STAFF, LANDSCAPE_STAFF] = SMALL_VIEWPORTS;
 
 const STORED_ACCIDENTALS = { '#': 'sharp', b: 'flat', '': 'natural' };
 

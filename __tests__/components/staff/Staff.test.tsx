@@ -204,6 +204,16 @@ describe('presses', () => {
     ]);
   });
 
+  it('takes presses on the empty staff only after the last event', async () => {
+    await renderStaff({ onPressPosition: jest.fn() });
+
+    expect(screen.getAllByTestId('staff-line')[0]).toHaveStyle({
+      left:
+        shortLayout.marginDp +
+        shortLayout.lines[0].notes[3].x * shortLayout.spaceDp,
+    });
+  });
+
   it('reports a position for a press on the highlighted note', async () => {
     const onPressPosition = jest.fn();
     await renderStaff({ highlightedEventIndex: 1, onPressPosition });
@@ -239,6 +249,18 @@ describe('scrolling', () => {
     await press('Previous page');
 
     expect(listVisiblePitches()).toBe('G4 A4 B4 C5');
+  });
+
+  it.each([
+    ['Previous page', 'onTurnPastStart'],
+    ['Next page', 'onTurnPastEnd'],
+  ])('passes "%s" at the edge of a window to %s', async (label, propName) => {
+    const onTurn = jest.fn();
+    await renderStaff({ [propName]: onTurn });
+
+    await press(label);
+
+    expect(onTurn).toHaveBeenCalledTimes(1);
   });
 
   it('keeps the insertion cursor in view', async () => {

@@ -33,13 +33,7 @@ const playUntilNote = async (eventIndex, measureCount = 8) => {
 };
 
 const listRenderedLineIndexes = () =>
-  [
-    ...new Set(
-      NoteTargets.mock.calls.map(([{ layout, line }]) =>
-        layout.lines.indexOf(line),
-      ),
-    ),
-  ].sort();
+  [...new Set(NoteTargets.mock.calls.map(([props]) => props.lineIndex))].sort();
 
 it('renders no line on a valve press', async () => {
   await playUntilNote(2);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StaffLayout, StaffLine } from '@/domain/notation/layoutTypes';
+import type { StaffLayout } from '@/domain/notation/layoutTypes';
 import { useStyles } from '@/hooks/useStyles';
 import { TOUCH_TARGET_SIZE, type AppTheme } from '@/theme/theme';
 
@@ -16,8 +16,9 @@ export type StaffTapHandler = (
 ) => void;
 
 type NoteTargetsProps = {
-  line: StaffLine;
   layout: StaffLayout;
+  lineIndex: number;
+  showsCursor: boolean;
   appearances: readonly NoteAppearance[];
   /** Omitted, the notes are labeled for screen readers but take no touches. */
   onTap: StaffTapHandler | undefined;
@@ -25,15 +26,15 @@ type NoteTargetsProps = {
 
 /** A target is as wide as a thumb, or reaches halfway to its neighbor. */
 const getTargetFrame = (
-  { notes }: StaffLine,
+  xs: readonly number[],
   index: number,
   { spaceDp, marginDp }: StaffLayout,
 ): { left: number; width: number } => {
-  const { x } = notes[index];
+  const x = xs[index];
   const getReachDp = (neighborIndex: number): number =>
     Math.min(
       TOUCH_TARGET_SIZE,
-      Math.abs((notes[neighborIndex]?.x ?? Infinity) - x) * spaceDp,
+      Math.abs((xs[neighborIndex] ?? Infinity) - x) * spaceDp,
     ) / 2;
   return {
     left: marginDp + x * spaceDp - getReachDp(index - 1),
@@ -43,35 +44,42 @@ const getTargetFrame = (
 
 /** The accessible, pressable elements over the notes of a line. */
 export const NoteTargets = ({
-  line,
   layout,
+  lineIndex,
+  showsCursor,
   appearances,
   onTap,
 }: NoteTargetsProps): ReactNode => {
   const styles = useStyles(buildStyles);
   const { describeNote } = useNoteDescriptions();
+  const { cursor, spaceDp, marginDp } = layout;
+  const line = layout.lines[lineIndex];
+  const noteXs = line.notes.map(note => note.x);
+  const targetXs = showsCursor ? [...noteXs, cursor.x] : noteXs;
+  const blankStartX = noteXs[noteXs.length - 1] ?? line.headerEndX;
   const createTapHandler =
     (eventIndex: number | null) => (locationY: number | null) =>
       onTap?.(
         eventIndex,
-        locationY === null
-          ? null
-          : (locationY - line.staffTopDp) / layout.spaceDp,
+        locationY === null ? null : (locationY - line.staffTopDp) / spaceDp,
       );
 
   return (
     <>
-      {onTap && (
+      {onTap && lineIndex >= cursor.lineIndex && (
         <TapTarget
           testID="staff-line"
           accessible={false}
           tabIndex={-1}
-          style={StyleSheet.absoluteFill}
+          style={[
+            StyleSheet.absoluteFill,
+            { left: marginDp + blankStartX * spaceDp },
+          ]}
           onTap={createTapHandler(null)}
         />
       )}
       {line.notes.map((note, index) => {
-        const frame = getTargetFrame(line, index, layout);
+        const frame = getTargetFrame(targetXs, index, layout);
         const label = describeNote(note, appearances[index]);
         // A tied note is announced once.
         const isAnnounced = note.isEventStart;

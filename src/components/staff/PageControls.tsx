@@ -13,6 +13,7 @@ import {
   type AppTheme,
 } from '@/theme/theme';
 
+import type { StaffProps } from './staffProps';
 import type { StaffScroll } from './useStaffScroll';
 import { AppIcon } from '../AppIcon';
 import { Touchable } from '../Touchable';
@@ -47,40 +48,61 @@ const PageButton = ({
   );
 };
 
-type PageControlsProps = { scroll: StaffScroll; lineHeightDp: number };
+const formatPercent = (fraction: number): DimensionValue =>
+  `${fraction * 100}%`;
+
+const ScrollIndicator = ({
+  firstRow,
+  lineCount,
+  visibleLineCount,
+}: StaffScroll): ReactNode => {
+  const styles = useStyles(buildStyles);
+  const thumbFraction = Math.max(
+    MIN_THUMB_FRACTION,
+    visibleLineCount / lineCount,
+  );
+  const topFraction =
+    (firstRow / (lineCount - visibleLineCount)) * (1 - thumbFraction);
+  return (
+    <View style={styles.track}>
+      <View
+        style={[
+          styles.thumb,
+          {
+            top: formatPercent(topFraction),
+            height: formatPercent(thumbFraction),
+          },
+        ]}
+      />
+    </View>
+  );
+};
+
+type PageControlsProps = Pick<
+  StaffProps,
+  'onTurnPastStart' | 'onTurnPastEnd'
+> & { scroll: StaffScroll; lineHeightDp: number };
 
 /** Page buttons in the empty corners under the clefs, and a scroll indicator. */
 export const PageControls = ({
   scroll,
   lineHeightDp,
+  onTurnPastStart,
+  onTurnPastEnd,
 }: PageControlsProps): ReactNode => {
   const { t } = useTranslation('staff');
-  const styles = useStyles(buildStyles);
   const { firstRow, lineCount, visibleLineCount, turnPage } = scroll;
   const hiddenLineCount = lineCount - visibleLineCount;
-  const thumbFraction = Math.max(
-    MIN_THUMB_FRACTION,
-    visibleLineCount / lineCount,
-  );
-  const formatPercent = (fraction: number): DimensionValue =>
-    `${fraction * 100}%`;
+  const turnBack = firstRow > 0 ? () => turnPage(-1) : onTurnPastStart;
+  const turnForward =
+    firstRow < hiddenLineCount ? () => turnPage(1) : onTurnPastEnd;
+  // The position within a window says nothing about the position in the song.
+  const isWholeSong = !onTurnPastStart && !onTurnPastEnd;
 
   return (
     <>
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.thumb,
-            {
-              top: formatPercent(
-                (firstRow / hiddenLineCount) * (1 - thumbFraction),
-              ),
-              height: formatPercent(thumbFraction),
-            },
-          ]}
-        />
-      </View>
-      {firstRow > 0 && (
+      {hiddenLineCount > 0 && isWholeSong && <ScrollIndicator {...scroll} />}
+      {turnBack && (
         <PageButton
           icon={ChevronUp}
           label={t('previousPage')}
@@ -89,15 +111,15 @@ export const PageControls = ({
               ? lineHeightDp - TOUCH_TARGET_SIZE
               : -SPACING.lg
           }
-          onPress={() => turnPage(-1)}
+          onPress={turnBack}
         />
       )}
-      {firstRow < hiddenLineCount && (
+      {turnForward && (
         <PageButton
           icon={ChevronDown}
           label={t('nextPage')}
           top={visibleLineCount * lineHeightDp - TOUCH_TARGET_SIZE}
-          onPress={() => turnPage(1)}
+          onPress={turnForward}
         />
       )}
     </>

@@ -75,8 +75,13 @@ export const Staff = (props: StaffProps): ReactNode => {
           </Animated.View>
         );
       })}
-      {!isPlaying && lineCount > visibleLineCount && (
-        <PageControls scroll={scroll} lineHeightDp={lineHeightDp} />
+      {!isPlaying && (
+        <PageControls
+          scroll={scroll}
+          lineHeightDp={lineHeightDp}
+          onTurnPastStart={props.onTurnPastStart}
+          onTurnPastEnd={props.onTurnPastEnd}
+        />
       )}
     </View>
   );

@@ -97,7 +97,8 @@ export const StaffLineView = memo(function StaffLineView({
       </View>
       {showsCursor && <InsertionCursor line={line} layout={layout} />}
       <NoteTargets
-        line={line}
+        lineIndex={lineIndex}
+        showsCursor={showsCursor}
         layout={layout}
         appearances={appearances}
         onTap={onTap}

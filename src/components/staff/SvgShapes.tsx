@@ -11,6 +11,9 @@ import { FONT_FAMILIES } from '@/theme/theme';
 
 import { buildBarPath, buildTiePath } from './svgPaths';
 
+/** SVG text on iOS selects the face by weight, even when given a PostScript name. */
+const FONT_WEIGHTS = { medium: '500', semibold: '600', bold: '700' } as const;
+
 type SvgGlyphProps = Omit<GlyphShape, 'kind'> & { color: string };
 
 const SvgGlyph = ({ glyph, x, y, scale, color }: SvgGlyphProps): ReactNode => (
@@ -67,6 +70,7 @@ export const SvgLabel = ({
             x={run.x * emDp}
             fill={color}
             fontFamily={FONT_FAMILIES[label.weight]}
+            fontWeight={FONT_WEIGHTS[label.weight]}
             fontSize={emDp}
           >
             {run.text}

@@ -48,6 +48,9 @@ export type StaffProps = Pick<
   isLooping?: boolean;
 
   onPressEvent?: (eventIndex: number) => void;
-  /** Receives presses on the empty staff and on the highlighted event. */
+  /** Receives presses on the highlighted event and on the staff after the last event. */
   onPressPosition?: (position: StaffPosition) => void;
+  /** For a window of a longer song: keeps the page button at that edge, and is called by it. */
+  onTurnPastStart?: () => void;
+  onTurnPastEnd?: () => void;
 };

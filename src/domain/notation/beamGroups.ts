@@ -3,7 +3,7 @@ import { MIDDLE_LINE_Y } from './metrics';
 import { getQuarterIndex } from './rhythm';
 import type { Meter } from '../music/ticks';
 
-export const hasFlagValue = ({ value }: Column): boolean =>
+const hasFlagValue = ({ value }: Column): boolean =>
   value?.base === 'eighth' || value?.base === 'sixteenth';
 
 export const isSameTriplet = (left: Column, right: Column): boolean =>

@@ -19,7 +19,7 @@ import { getPitchMidi } from '../theory/pitch';
 import { spellEvents } from '../theory/spelling';
 import { resolveSemitoneShift } from '../theory/transposition';
 
-export type NoteHead = {
+type NoteHead = {
   pitch: SpelledPitch;
   y: number;
   /** `null` outside the instrument's range. */

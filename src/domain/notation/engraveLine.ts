@@ -180,6 +180,7 @@ export const engraveLine = (
   }
 
   return {
+    headerEndX: header.endX,
     endX: content.endX,
     top,
     bottom: rows.bottom,

@@ -23,7 +23,7 @@ const CHORD_DESCENT_EM = 0.22;
 const CHORD_ASCENT_EM = 0.92;
 
 /** Baselines and edges of the rows under the notes. */
-export type LowerRows = {
+type LowerRows = {
   fingeringY: number;
   noteNameY: number;
   labelBottom: number;

@@ -14,8 +14,6 @@ import type { NoteNameStyle } from '@/types/settings';
 
 import type { Key } from '../theory/keys';
 
-export type StaffEnding = 'final' | 'continued' | 'open';
-
 export type StaffLayoutOptions = {
   widthDp: number;
   heightDp: number;
@@ -29,7 +27,7 @@ export type StaffLayoutOptions = {
    * one. `open` is for music being written: it keeps room for the rest of an
    * incomplete measure and does not shrink to fit more measures.
    */
-  ending?: StaffEnding;
+  ending?: 'final' | 'continued' | 'open';
   hidesTimeSignature?: boolean;
   /** Spreads all measures over one line. */
   isSingleLine?: boolean;
@@ -108,6 +106,8 @@ export type EngravedNote = {
 };
 
 export type EngravedLine = {
+  /** Right end of the clef and signatures. */
+  headerEndX: number;
   /** Right end of the staff. */
   endX: number;
   /** Vertical bounds of everything drawn on the line, the credit meter included. */
