@@ -42,12 +42,20 @@ const openStoredSong = async ({ t, tap }) => {
   await tap(t('library:actions.edit'));
 };
 
+/** Restarts the app, which also dismisses a toast. */
+const reopenLibrary = async ({ page, tap }) => {
+  await page.reload();
+  await tap(LIBRARY_NAME);
+};
+
 const openSong = async context => {
   const { page, t } = context;
   await importFile(page, t('library:actions.import'), {
     name: LIBRARY_NAME,
     songs: [SONG],
   });
+  await page.getByRole('heading', { name: LIBRARY_NAME }).waitFor();
+  await reopenLibrary(context);
   await openStoredSong(context);
   await tapKey(context, 'editor:keypad.next');
   await tapKey(context, 'editor:keypad.next');
@@ -56,6 +64,13 @@ const openSong = async context => {
 const openMeasureActions = async context => {
   await openSong(context);
   await context.tap(context.t('editor:positionLabel', { measure: 1, beat: 3 }));
+};
+
+const leaveDraft = async context => {
+  await openNewSong(context);
+  await tapKey(context, 'editor:keypad.rest');
+  await context.page.waitForTimeout(AUTOSAVE_WAIT_MS);
+  await reopenLibrary(context);
 };
 
 const createScene = (name, open, keys = []) => ({
@@ -89,14 +104,11 @@ export const scenes = [
     'save',
   ]),
   createScene('leave', openSong, ['editor:keypad.sharp', 'back']),
+  createScene('draft-row', leaveDraft),
   createScene('draft', async context => {
-    const { page, tap } = context;
-    await openSong(context);
-    await tapKey(context, 'editor:keypad.sharp');
-    await page.waitForTimeout(AUTOSAVE_WAIT_MS);
-    await page.reload();
-    await tap(LIBRARY_NAME);
-    await openStoredSong(context);
-    await page.getByText(context.t('editor:draft.title')).waitFor();
+    const { page, t, tap } = context;
+    await leaveDraft(context);
+    await tap(t('library:actions.newSong'));
+    await page.getByText(t('editor:draft.title')).waitFor();
   }),
 ];

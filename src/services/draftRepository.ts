@@ -16,9 +16,12 @@ import {
   type SongSource,
 } from '@/types/song';
 
-import { readRecordsByPrefix } from './storage/readRecords';
 import type { RecordFormat } from './storage/recordFormat';
-import type { RecordReader, Transaction } from './storage/recordStore';
+import type {
+  RecordReader,
+  RecordStore,
+  Transaction,
+} from './storage/recordStore';
 import { createIntegerSchema } from './storage/schemas';
 
 const DRAFT_KEY_PREFIX = 'draft/';
@@ -78,14 +81,27 @@ const getOwnerPrefix = (ownerId: string): string =>
 const getDraftKey = ({ ownerId, id }: Draft): string =>
   getOwnerPrefix(ownerId) + id;
 
-export const readDrafts = async (
+const listDraftKeys = async (
   reader: RecordReader,
-  ownerId: string,
-): Promise<Draft[]> => {
-  const prefix = getOwnerPrefix(ownerId);
-  const drafts = await readRecordsByPrefix(reader, DRAFT_FORMAT, prefix);
-  return [...drafts.values()];
+  ownerIds: readonly string[],
+): Promise<string[]> => {
+  const prefixes = ownerIds.map(getOwnerPrefix);
+  const keys = await reader.listKeys(DRAFT_KEY_PREFIX);
+  return keys.filter(key => prefixes.some(prefix => key.startsWith(prefix)));
 };
+
+/** Runs as a transaction, to follow the pending writes of an editor that has just closed. */
+export const readDrafts = (
+  recordStore: RecordStore,
+  ownerIds: readonly string[],
+): Promise<Draft[]> =>
+  recordStore.runTransaction(async transaction => {
+    const keys = await listDraftKeys(transaction, ownerIds);
+    const results = await transaction.readMany(DRAFT_FORMAT, keys);
+    return results.flatMap(result =>
+      result.status === 'found' ? [result.value] : [],
+    );
+  });
 
 export const writeDraft = (transaction: Transaction, draft: Draft): void =>
   transaction.write(DRAFT_FORMAT, getDraftKey(draft), draft);
@@ -98,9 +114,6 @@ export const removeOwnedDrafts = async (
   transaction: Transaction,
   ownerIds: readonly string[],
 ): Promise<void> => {
-  const prefixes = ownerIds.map(getOwnerPrefix);
-  const keys = await transaction.listKeys(DRAFT_KEY_PREFIX);
-  keys
-    .filter(key => prefixes.some(prefix => key.startsWith(prefix)))
-    .forEach(key => transaction.remove(key));
+  const keys = await listDraftKeys(transaction, ownerIds);
+  keys.forEach(key => transaction.remove(key));
 };

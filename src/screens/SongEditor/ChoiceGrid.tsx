@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { KEY_INSET_DP, KeypadKey, type KeypadKeyProps } from './KeypadKey';
 
+export type Choice = Omit<KeypadKeyProps, 'width' | 'role'>;
+
 type ChoiceGridProps = {
   /** Accessibility label of the group. */
   label: string;
   columnCount: number;
-  choices: Omit<KeypadKeyProps, 'width' | 'role'>[];
+  choices: Choice[];
 };
 
 /** Exclusive choices drawn as keys. */

@@ -29,7 +29,7 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useSettings } from '@/store/SettingsContext';
 import { SPACING } from '@/theme/theme';
 
-import { ChoiceGrid } from './ChoiceGrid';
+import { ChoiceGrid, type Choice } from './ChoiceGrid';
 import type { EditorSheetProps } from './useEditor';
 
 const NOTE_PARTS = ['root', 'bass'] as const;
@@ -46,7 +46,7 @@ export const ChordSheet = ({
   const [measureIndex, setMeasureIndex] = useState(
     () => getNotePosition(song, selectedIndex).measureIndex,
   );
-  const [notePart, setNotePart] = useState<'root' | 'bass'>('root');
+  const [notePart, setNotePart] = useState<(typeof NOTE_PARTS)[number]>('root');
 
   const symbol = song.chords[measureIndex] ?? null;
   const chord = splitChord(symbol);
@@ -66,7 +66,7 @@ export const ChordSheet = ({
     shownSymbol: string,
     isActive: boolean,
     change: Partial<ChordParts>,
-  ) => ({
+  ): Choice => ({
     label: formatChord(shownSymbol),
     text: formatChord(shownSymbol),
     isActive,
@@ -78,25 +78,7 @@ export const ChordSheet = ({
   };
 
   return (
-    <Sheet
-      onClose={onClose}
-      footer={
-        <View style={styles.row}>
-          <AppButton
-            label={t('chord.remove')}
-            variant="secondary"
-            disabled={symbol === null}
-            onPress={() => writeChord(null)}
-            style={styles.fill}
-          />
-          <AppButton
-            label={t('common:done')}
-            onPress={onClose}
-            style={styles.fill}
-          />
-        </View>
-      }
-    >
+    <Sheet onClose={onClose}>
       <View style={styles.row}>
         <IconButton
           icon={ChevronLeft}
@@ -149,6 +131,20 @@ export const ChordSheet = ({
           }),
         )}
       />
+      <View style={styles.row}>
+        <AppButton
+          label={t('chord.remove')}
+          variant="secondary"
+          disabled={symbol === null}
+          onPress={() => writeChord(null)}
+          style={styles.fill}
+        />
+        <AppButton
+          label={t('common:done')}
+          onPress={onClose}
+          style={styles.fill}
+        />
+      </View>
     </Sheet>
   );
 };

@@ -19,7 +19,7 @@ import {
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
 
-import { ChoiceGrid } from './ChoiceGrid';
+import { ChoiceGrid, type Choice } from './ChoiceGrid';
 import { DURATION_GLYPHS } from './durationGlyphs';
 import { TitleInput } from './TitleInput';
 import type { EditorSheetProps } from './useEditor';
@@ -36,7 +36,9 @@ export const DetailsSheet = ({
   const setFields = (fields: SongFields, mergeKey?: string): void =>
     editor.edit(state => setSongFields(state, fields), mergeKey);
 
-  const createPickupChoice = (pickupTicks: number) => ({
+  const createPickupChoice = (
+    pickupTicks: number,
+  ): Pick<Choice, 'isActive' | 'onPress'> => ({
     isActive: song.pickupTicks === pickupTicks,
     onPress: () => setFields({ pickupTicks }),
   });
@@ -73,11 +75,7 @@ export const DetailsSheet = ({
   const isFixed = song.openingKey === 'fixed';
 
   return (
-    <Sheet
-      title={t('details.title')}
-      onClose={onClose}
-      footer={<AppButton label={t('common:done')} onPress={onClose} />}
-    >
+    <Sheet title={t('details.title')} onClose={onClose}>
       <TitleInput editor={editor} />
       <RowGroup>
         <TimeSignatureRow
@@ -118,6 +116,7 @@ export const DetailsSheet = ({
             {},
           )}
       </RowGroup>
+      <AppButton label={t('common:done')} onPress={onClose} />
     </Sheet>
   );
 };

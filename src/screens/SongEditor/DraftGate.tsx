@@ -54,13 +54,10 @@ export const DraftGate = ({
   const isLoading = state.status === 'loading';
   useEffect(() => {
     if (isLoading) {
-      // A transaction waits for the pending writes of an editor that has just closed.
-      recordStore
-        .runTransaction(transaction => readDrafts(transaction, ownerId))
-        .then(
-          drafts => setState({ status: 'loaded', drafts }),
-          () => setState({ status: 'error' }),
-        );
+      readDrafts(recordStore, [ownerId]).then(
+        drafts => setState({ status: 'loaded', drafts }),
+        () => setState({ status: 'error' }),
+      );
     }
   }, [isLoading, ownerId, recordStore]);
 
@@ -111,7 +108,7 @@ export const DraftGate = ({
         icon={FilePenLine}
         title={t('draft.title')}
         message={t('draft.message', {
-          title: normalizeName(draft.song.title) || t('newSong'),
+          title: normalizeName(draft.song.title) || t('untitled'),
         })}
       >
         <AppButton

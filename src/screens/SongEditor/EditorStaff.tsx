@@ -18,12 +18,12 @@ import {
 } from '@/domain/editor/excerpts';
 import { enterPitch } from '@/domain/editor/noteEdits';
 import { useStyles } from '@/hooks/useStyles';
-import { RADII, SPACING, type AppTheme } from '@/theme/theme';
+import { SPACING, type AppTheme } from '@/theme/theme';
 import { clamp } from '@/utils/clamp';
 
 import type { EditorControls } from './useEditor';
 
-const MIN_LINE_HEIGHT_DP = 112;
+const MIN_LINE_HEIGHT_DP = 104;
 /** Three lines of four measures show the whole window. */
 const MAX_LINE_COUNT = 3;
 
@@ -95,14 +95,9 @@ export const EditorStaff = ({ editor }: EditorStaffProps): ReactNode => {
         }
         onTurnPastEnd={includesEnd ? undefined : () => selectEvent(noteCount)}
       />
-      {song.notes.length === 0 && (
-        <View style={styles.hint}>
-          <AppText
-            variant="secondaryStrong"
-            color="accentText"
-            centered
-            maxFontSizeMultiplier={1.5}
-          >
+      {song.notes.length === 0 && lineCount > 1 && (
+        <View style={[styles.hint, { height: `${100 / lineCount}%` }]}>
+          <AppText color="textMuted" centered maxFontSizeMultiplier={1.3}>
             {t('emptyHint')}
           </AppText>
         </View>
@@ -114,14 +109,14 @@ export const EditorStaff = ({ editor }: EditorStaffProps): ReactNode => {
 const buildStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
     panel: { flex: 1 },
+    // Takes the position of the last, empty line.
     hint: {
       position: 'absolute',
-      left: SPACING.sm,
-      right: SPACING.sm,
-      bottom: SPACING.sm,
-      padding: SPACING.sm,
-      borderRadius: RADII.control,
-      backgroundColor: colors.accentTint,
-      pointerEvents: 'none',
+      left: 0,
+      right: 0,
+      bottom: 0,
+      justifyContent: 'center',
+      paddingHorizontal: SPACING.xl,
+      backgroundColor: colors.card,
     },
   });

@@ -13,10 +13,20 @@ import { RADII, TOUCH_TARGET_SIZE, type AppTheme } from '@/theme/theme';
 /** The drawn keys are this far inside their touch targets, which adjoin. */
 export const KEY_INSET_DP = 3;
 
+/** Symbols that are small on a staff are enlarged to read as keys. */
+const GLYPH_SIZES_DP: Partial<Record<GlyphName, number>> = {
+  augmentationDot: 56,
+  textTie: 56,
+  tuplet3: 44,
+  accidentalFlat: 34,
+  accidentalNatural: 34,
+  accidentalSharp: 34,
+};
+
 export type KeypadKeyProps = {
   /** Accessibility label. */
   label: string;
-  /** `glyph`, `icon` and `text` are drawn side by side, in this order. */
+  /** A key shows either `glyph`, or `icon` and `text` side by side. */
   glyph?: GlyphName;
   /** Draws an augmentation dot after `glyph`. */
   isDotted?: boolean;
@@ -57,7 +67,15 @@ export const KeypadKey = ({
       style={[styles.touchTarget, { width }]}
     >
       <View style={[styles.key, isActive && styles.activeKey]}>
-        {glyph && <MusicGlyph name={glyph} color={color} />}
+        {glyph && (
+          <View style={styles.glyph}>
+            <MusicGlyph
+              name={glyph}
+              size={GLYPH_SIZES_DP[glyph]}
+              color={color}
+            />
+          </View>
+        )}
         {isDotted && (
           <View style={styles.dot}>
             <MusicGlyph name="augmentationDot" color={color} />
@@ -89,10 +107,13 @@ const buildStyles = ({ colors }: AppTheme) =>
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
+      gap: 2,
+      overflow: 'hidden',
       borderRadius: RADII.control,
       backgroundColor: colors.control,
     },
     activeKey: { backgroundColor: colors.accentFill },
+    glyph: { position: 'absolute' },
     dot: {
       position: 'absolute',
       transform: [{ translateX: 11 }, { translateY: 9 }],
