@@ -2,6 +2,9 @@ import { FULL_SCALE } from '@/domain/synthesis/wav';
 import { convertMidiToHz } from '@/domain/theory/pitch';
 import { MICROPHONE_SAMPLE_RATE_HZ } from '@/types/microphone';
 
+// Each access to a global is slow in Jest's sandbox.
+const { min, PI, sin } = Math;
+
 const SAMPLES_PER_MS = MICROPHONE_SAMPLE_RATE_HZ / 1000;
 const FADE_MS = 10;
 /** As on a trumpet, the fundamental is not the strongest harmonic. */
@@ -35,12 +38,12 @@ export const synthesizeTones = (tones: readonly Tone[]): Int16Array => {
         typeof midi === 'number' ? midi : midi(elapsedMs),
         440,
       );
-      phase += (2 * Math.PI * hz) / MICROPHONE_SAMPLE_RATE_HZ;
+      phase += (2 * PI * hz) / MICROPHONE_SAMPLE_RATE_HZ;
       samples[startIndex + index] =
         gain *
-        Math.min(1, elapsedMs / FADE_MS, (durationMs - elapsedMs) / FADE_MS) *
+        min(1, elapsedMs / FADE_MS, (durationMs - elapsedMs) / FADE_MS) *
         harmonics.reduce(
-          (sum, item, order) => sum + item * Math.sin((order + 1) * phase),
+          (sum, item, order) => sum + item * sin((order + 1) * phase),
           0,
         );
     }

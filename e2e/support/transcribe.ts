@@ -17,8 +17,6 @@ const MELODY = [
 const BEAT_MS = 750;
 const TONGUING_GAP_MS = 40;
 
-export const MELODY_NOTE_COUNT = MELODY.length;
-
 export const synthesizeMelody = ({
   delayMs = 0,
   lastNoteMs = BEAT_MS,

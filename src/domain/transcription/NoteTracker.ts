@@ -11,9 +11,13 @@ import {
 const HISTORY_DURATION_MS = 300;
 /** More than a vibrato swings, and less than a narrow semitone. */
 const MIN_INTERVAL_SEMITONES = 0.65;
-/** A shorter pitch that slides into its neighbour is that neighbour's attack. */
+/** Until then a note's mean can still be its scoop, or one crest of its vibrato. */
+const SETTLING_DURATION_MS = 300;
+const MAX_SETTLING_SEMITONES = 1.25;
+/** A flatter pitch is held, and so is no crest of a vibrato. */
+const MIN_SETTLING_SPREAD_SEMITONES = 0.12;
+/** A shorter pitch that slides on is the attack of the next one. */
 const MAX_SCOOP_DURATION_MS = 90;
-const MAX_SCOOP_SEMITONES = 1.5;
 /** A sound this far under the recent peak is a release or an echo. */
 const RELEASE_DB = 10;
 /** Slower than a room fades, and faster than a diminuendo. */
@@ -34,9 +38,13 @@ export type TrackedNote = {
 const isSamePitch = (note: TrackedNote, stablePitch: StablePitch): boolean =>
   Math.abs(stablePitch.midi - note.midi) < MIN_INTERVAL_SEMITONES;
 
-const isScoop = (note: TrackedNote, stablePitch: StablePitch): boolean =>
-  stablePitch.startMs - note.startMs < MAX_SCOOP_DURATION_MS &&
-  Math.abs(stablePitch.midi - note.midi) < MAX_SCOOP_SEMITONES;
+const isSettling = (note: TrackedNote, stablePitch: StablePitch): boolean =>
+  stablePitch.startMs - note.startMs < SETTLING_DURATION_MS &&
+  stablePitch.spread >= MIN_SETTLING_SPREAD_SEMITONES &&
+  Math.abs(stablePitch.midi - note.midi) < MAX_SETTLING_SEMITONES;
+
+const isScoop = (note: TrackedNote): boolean =>
+  note.endMs - note.startMs < MAX_SCOOP_DURATION_MS;
 
 /** Segments a stream of frames into notes. Only the last note still changes. */
 export class NoteTracker {
@@ -69,6 +77,10 @@ export class NoteTracker {
     this.lastStableAtMs = frame.timeMs;
   }
 
+  private get lastNote(): TrackedNote | undefined {
+    return this.notes[this.notes.length - 1];
+  }
+
   private isEcho(stablePitch: StablePitch, attack: Attack): boolean {
     const isReflected = (note: TrackedNote): boolean =>
       isSamePitch(note, stablePitch) &&
@@ -81,13 +93,16 @@ export class NoteTracker {
   }
 
   private addStablePitch(stablePitch: StablePitch, attack: Attack): void {
-    const lastNote = this.notes.at(-1);
+    const { lastNote } = this;
     const isAfterSilence = this.lastStableAtMs < this.frames[0].timeMs;
     if (!lastNote || isAfterSilence || attack.isTongued) {
       this.startNote(stablePitch, attack.onsetMs);
-    } else if (isSamePitch(lastNote, stablePitch)) {
+    } else if (
+      isSamePitch(lastNote, stablePitch) ||
+      (attack.isGlide && isSettling(lastNote, stablePitch))
+    ) {
       this.extendNote(lastNote, stablePitch);
-    } else if (isScoop(lastNote, stablePitch)) {
+    } else if (attack.isGlide && isScoop(lastNote)) {
       this.notes.pop();
       this.startNote(stablePitch, lastNote.startMs);
     } else {
@@ -108,7 +123,7 @@ export class NoteTracker {
 
   private startNote(stablePitch: StablePitch, startMs: number): void {
     const { midi, levelDb, endMs } = stablePitch;
-    const lastNote = this.notes.at(-1);
+    const { lastNote } = this;
     if (lastNote) {
       lastNote.endMs = Math.min(lastNote.endMs, startMs);
     }

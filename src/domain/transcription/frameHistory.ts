@@ -19,9 +19,13 @@ const EDGE_FRAME_COUNT = 5;
 const MIN_TONGUING_DB = 6;
 /** Background noise fills a gap, but the pitch then breaks off as well. */
 const MIN_UNPITCHED_TONGUING_DB = 4;
+/** The most that a scoop or a vibrato moves within two hops. */
+const MAX_GLIDE_SEMITONES = 0.6;
 
 export type StablePitch = {
   midi: number;
+  /** Highest minus lowest pitch, in semitones. */
+  spread: number;
   levelDb: number;
   startMs: number;
   endMs: number;
@@ -33,6 +37,8 @@ export type Attack = {
   riseDb: number;
   /** The level fell and rose again, faster than a vibrato or a room makes it. */
   isTongued: boolean;
+  /** The pitch arrived without the step or the break that a valve makes. */
+  isGlide: boolean;
 };
 
 const computeMean = (values: readonly number[]): number =>
@@ -47,11 +53,12 @@ export const findStablePitch = (
   if (midis.length < STABLE_FRAME_COUNT) {
     return null;
   }
+  const spread = Math.max(...midis) - Math.min(...midis);
   const halfCount = Math.floor(STABLE_FRAME_COUNT / 2);
   const drift =
     getMedian(midis.slice(-halfCount)) - getMedian(midis.slice(0, halfCount));
   if (
-    Math.max(...midis) - Math.min(...midis) > MAX_SPREAD_SEMITONES ||
+    spread > MAX_SPREAD_SEMITONES ||
     Math.abs(drift) > MAX_DRIFT_SEMITONES ||
     computeMean(window.map(frame => frame.clarity)) < MIN_NOTE_CLARITY
   ) {
@@ -59,26 +66,18 @@ export const findStablePitch = (
   }
   return {
     midi: computeMean(midis),
+    spread,
     levelDb: getMedian(window.map(frame => frame.levelDb)),
     startMs: window[0].timeMs,
     endMs: window[STABLE_FRAME_COUNT - 1].timeMs,
   };
 };
 
-const measureSteepestEdgeDb = (
-  levelsDb: readonly number[],
-  troughIndex: number,
-): number => {
-  const edgeLevelsDb = levelsDb.slice(
-    Math.max(0, troughIndex - EDGE_FRAME_COUNT),
-    troughIndex + EDGE_FRAME_COUNT + 1,
+/** The largest change within two hops; `NaN` if `values` has one. */
+const measureSteepestChange = (values: readonly number[]): number =>
+  Math.max(
+    ...values.slice(2).map((value, index) => Math.abs(value - values[index])),
   );
-  return Math.max(
-    ...edgeLevelsDb
-      .slice(2)
-      .map((levelDb, index) => Math.abs(levelDb - edgeLevelsDb[index])),
-  );
-};
 
 /** `stablePitch` ends `frames`. Its trough is searched back to `earliestMs`. */
 export const findAttack = (
@@ -111,12 +110,20 @@ export const findAttack = (
   const riseDb = stablePitch.levelDb - troughDb;
   const fallDb = Math.max(...levelsDb.slice(0, troughIndex + 1)) - troughDb;
   const depthDb = Math.min(fallDb, riseDb);
+  const edgeLevelsDb = levelsDb.slice(
+    Math.max(0, troughIndex - EDGE_FRAME_COUNT),
+    troughIndex + EDGE_FRAME_COUNT + 1,
+  );
   const isGap =
     frames[troughIndex].midi === null
       ? depthDb >= MIN_UNPITCHED_TONGUING_DB
       : depthDb >= MIN_TONGUING_DB &&
-        measureSteepestEdgeDb(levelsDb, troughIndex) >= MIN_TONGUING_DB;
+        measureSteepestChange(edgeLevelsDb) >= MIN_TONGUING_DB;
+  const midis = frames
+    .filter(frame => frame.timeMs >= earliestMs - 2 * HOP_DURATION_MS)
+    .map(frame => frame.midi ?? NaN);
   return {
+    isGlide: measureSteepestChange(midis) <= MAX_GLIDE_SEMITONES,
     onsetMs: frames[onsetIndex].timeMs,
     riseDb,
     isTongued: isGap && stablePitch.startMs >= earliestMs,

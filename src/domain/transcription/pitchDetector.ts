@@ -20,10 +20,10 @@ const COARSE_WINDOW_SAMPLE_COUNT = 256;
 /** Full-rate lags around the coarse estimate. */
 const FINE_LAG_COUNT = 2 * LAGS_PER_PASS;
 const FINE_WINDOW_SAMPLE_COUNT = 512;
+/** Longer than half the longest period. */
+const DIVISOR_WINDOW_SAMPLE_COUNT = 160;
 /** A periodic signal peaks at every multiple of its period: the first peak of this relative height wins. */
 const PEAK_RATIO = 0.9;
-/** A lower coarse peak is not worth measuring at the full rate. */
-const MIN_SUBDIVISION_RATIO = 0.5;
 const MIN_CLARITY = 0.5;
 
 export type Pitch = {
@@ -50,19 +50,6 @@ const selectPeriodPeak = (peaks: Peak[]): Peak | undefined => {
 };
 
 /**
- * A muted trumpet's peaks are narrower than a coarse lag, so the coarse search
- * can miss its period and select a multiple, `periodPeak`.
- */
-const isSubdivision = (peak: Peak, periodPeak: Peak): boolean => {
-  const divisor = Math.round(periodPeak.lag / peak.lag);
-  return (
-    divisor >= 2 &&
-    Math.abs(periodPeak.lag / divisor - peak.lag) < 0.5 &&
-    peak.height >= MIN_SUBDIVISION_RATIO * periodPeak.height
-  );
-};
-
-/**
  * McLeod and Wyvill's method ("A Smarter Way to Find Pitch", 2005), evaluated
  * at a quarter of the sample rate for the trumpet's periods only, and then
  * refined at the full rate.
@@ -84,14 +71,42 @@ export const createPitchDetector = (a4Hz: number): PitchDetector => {
   ).fill(0);
   const coarseCorrelations = new Array<number>(coarseLagCount).fill(0);
   const fineCorrelations = new Array<number>(FINE_LAG_COUNT).fill(0);
+  const divisorCorrelations = new Array<number>(LAGS_PER_PASS).fill(0);
 
-  const refinePeak = (frame: Int16Array, coarsePeak: Peak): Peak => {
-    const period = coarsePeak.lag * DECIMATION_FACTOR;
-    const firstLag = Math.ceil(period) - FINE_LAG_COUNT / 2;
-    correlate(frame, firstLag, FINE_WINDOW_SAMPLE_COUNT, fineCorrelations);
-    return (
-      findPeaks(fineCorrelations, firstLag)[0] ?? { lag: period, height: 0 }
-    );
+  /** The full-rate peak near `lag`, searched over as many lags as `output` holds. */
+  const measurePeak = (
+    frame: Int16Array,
+    lag: number,
+    windowLength: number,
+    output: number[],
+  ): Peak => {
+    const firstLag = Math.ceil(lag) - output.length / 2;
+    correlate(frame, firstLag, windowLength, output);
+    return findPeaks(output, firstLag)[0] ?? { lag, height: 0 };
+  };
+
+  /**
+   * A muted trumpet's peaks are narrower than a coarse lag, so the coarse
+   * search can miss the period and select a multiple of it.
+   */
+  const findShortestPeriod = (frame: Int16Array, peak: Peak): number => {
+    for (
+      let divisor = Math.floor(peak.lag / minPeriod);
+      divisor > 1;
+      divisor--
+    ) {
+      const lag = peak.lag / divisor;
+      const { height } = measurePeak(
+        frame,
+        lag,
+        DIVISOR_WINDOW_SAMPLE_COUNT,
+        divisorCorrelations,
+      );
+      if (height > PEAK_RATIO * Math.max(peak.height, MIN_CLARITY)) {
+        return lag;
+      }
+    }
+    return peak.lag;
   };
 
   return frame => {
@@ -102,17 +117,21 @@ export const createPitchDetector = (a4Hz: number): PitchDetector => {
       COARSE_WINDOW_SAMPLE_COUNT,
       coarseCorrelations,
     );
-    const coarsePeaks = findPeaks(coarseCorrelations, MIN_COARSE_LAG);
-    const coarsePeak = selectPeriodPeak(coarsePeaks);
+    const coarsePeak = selectPeriodPeak(
+      findPeaks(coarseCorrelations, MIN_COARSE_LAG),
+    );
     if (!coarsePeak || coarsePeak.height < MIN_CLARITY) {
       return null;
     }
-    const finePeak = refinePeak(frame, coarsePeak);
-    const { lag: period } =
-      coarsePeaks
-        .filter(peak => isSubdivision(peak, coarsePeak))
-        .map(peak => refinePeak(frame, peak))
-        .find(peak => peak.height > PEAK_RATIO * finePeak.height) ?? finePeak;
+    const period = findShortestPeriod(
+      frame,
+      measurePeak(
+        frame,
+        coarsePeak.lag * DECIMATION_FACTOR,
+        FINE_WINDOW_SAMPLE_COUNT,
+        fineCorrelations,
+      ),
+    );
     return period < minPeriod || period > maxPeriod
       ? null
       : {

@@ -6,7 +6,7 @@ import { Staff } from '@/components/staff/Staff';
 import type { StaffProps } from '@/components/staff/staffProps';
 import { clamp } from '@/utils/clamp';
 
-const MIN_LINE_HEIGHT = 112;
+const MIN_LINE_HEIGHT = 118;
 const MAX_LINE_COUNT = 4;
 
 type StaffPanelProps = Omit<StaffProps, 'visibleLineCount'>;

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '@/components/AppButton';
@@ -94,7 +94,11 @@ export const LiveView = ({
             onPress={onCancel}
           />
         ) : (
-          <AppButton label={t('live.stop')} icon={Square} onPress={onStop} />
+          <AppButton
+            label={t('live.stop')}
+            icon={CircleStop}
+            onPress={onStop}
+          />
         )
       }
     >

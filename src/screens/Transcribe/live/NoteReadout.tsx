@@ -102,7 +102,7 @@ export const NoteReadout = ({
         variant={warning ? 'secondaryStrong' : 'secondary'}
         color={warning ? 'missed' : 'textMuted'}
         centered
-        tabular
+        tabular={cents !== null}
       >
         {getCaption()}
       </AppText>
