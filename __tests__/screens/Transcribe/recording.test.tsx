@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { DIALOG_DURATION_MS } from '../../../dev/fakes/FakeMicrophonePermission';
 import { synthesizeTones } from '../../../dev/synthesizeTones';
@@ -173,6 +173,19 @@ describe('end of a recording', () => {
       expect(services.microphone.isCapturing).toBe(false);
     },
   );
+
+  it('stops at five minutes and says so', async () => {
+    const services = await openTranscribe();
+    const start = jest.spyOn(services.microphone, 'start');
+    await waitForBeatZero(services);
+    await playQuarterNotes(services, [58]);
+
+    const [[deliverChunk]] = start.mock.calls;
+    await act(async () => deliverChunk(new Int16Array(300 * 44_100)));
+
+    expect(screen.getByText(/stopped at its limit of 5:00/)).toBeOnTheScreen();
+    expect(services.microphone.isCapturing).toBe(false);
+  });
 
   it('closes the microphone on leaving the screen', async () => {
     const services = await openTranscribe();

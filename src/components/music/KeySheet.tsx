@@ -12,6 +12,7 @@ import {
   getPitchClass,
   SEMITONES_PER_OCTAVE,
 } from '@/domain/theory/pitch';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
 import { useStyles } from '@/hooks/useStyles';
 import {
@@ -42,6 +43,7 @@ export const KeySheet = ({
   const { t } = useTranslation('transcribe');
   const styles = useStyles(buildStyles);
   const { formatNote, formatWrittenKey, formatConcertKey } = useMusicLabels();
+  const isLandscape = useIsLandscape();
   const [mode, setMode] = useState(value.mode);
   return (
     <Sheet title={t('pickers.key')} onClose={onClose}>
@@ -69,7 +71,11 @@ export const KeySheet = ({
                 onChange(key);
                 onClose();
               }}
-              style={[styles.option, isChecked && styles.checkedOption]}
+              style={[
+                styles.option,
+                isLandscape && styles.landscapeOption,
+                isChecked && styles.checkedOption,
+              ]}
             >
               <AppText
                 variant="heading"
@@ -105,5 +111,6 @@ const buildStyles = ({ colors }: AppTheme) =>
       borderRadius: RADII.control,
       backgroundColor: colors.control,
     },
+    landscapeOption: { flexBasis: '15%' },
     checkedOption: { backgroundColor: colors.accentFill },
   });

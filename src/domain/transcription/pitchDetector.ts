@@ -87,11 +87,12 @@ export const createPitchDetector = (a4Hz: number): PitchDetector => {
 
   /**
    * A muted trumpet's peaks are narrower than a coarse lag, so the coarse
-   * search can miss the period and select a multiple of it.
+   * search can miss the period and select a multiple of it. Periods up to an
+   * octave above the range are tried too, so that they can be rejected.
    */
   const findShortestPeriod = (frame: Int16Array, peak: Peak): number => {
     for (
-      let divisor = Math.floor(peak.lag / minPeriod);
+      let divisor = Math.floor(peak.lag / (minPeriod / 2));
       divisor > 1;
       divisor--
     ) {

@@ -11,6 +11,7 @@ import { computeModulo } from '@/domain/theory/pitch';
 import { SILENCE_DB } from '@/domain/transcription/frameAnalyzer';
 import type { TakeSetup } from '@/domain/transcription/take';
 import { roundToPlayableMidi } from '@/domain/transcription/tuning';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import type { PlaybackRun } from '@/services/playback/playbackRun';
 import type { LiveReading } from '@/services/transcription/liveReading';
 import { SPACING } from '@/theme/theme';
@@ -53,6 +54,7 @@ export const LiveView = ({
   const { t } = useTranslation(['transcribe', 'common']);
   const { elapsedMs, midi, levelDb, warning, notes } =
     reading ?? SILENT_READING;
+  const isLandscape = useIsLandscape();
   const music = useLiveMusic(notes, setup);
   const eventCount = useMemo(() => listMusicEvents(music).length, [music]);
 
@@ -102,7 +104,7 @@ export const LiveView = ({
         )
       }
     >
-      <Panel style={styles.panel}>
+      <Panel style={[styles.panel, isLandscape && styles.landscapePanel]}>
         <NoteReadout
           musicKey={setup}
           countIn={isCountingIn ? { beatNumber } : null}
@@ -122,5 +124,6 @@ export const LiveView = ({
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  landscapePanel: { flexGrow: 1, justifyContent: 'space-evenly' },
   meters: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 });

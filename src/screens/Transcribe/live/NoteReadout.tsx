@@ -14,12 +14,14 @@ import {
 } from '@/domain/theory/keys';
 import { convertConcertToWritten } from '@/domain/theory/pitch';
 import { spellWrittenMidi } from '@/domain/theory/spelling';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
 import type { InputWarning } from '@/services/transcription/liveReading';
 import { useSettings } from '@/store/SettingsContext';
 import { SPACING } from '@/theme/theme';
 
-const SYMBOL_HEIGHT = 68;
+const SYMBOL_HEIGHTS = { portrait: 68, landscape: 44 };
+const SYMBOL_FONT_RATIO = 0.88;
 /** A smaller deviation is inaudible. */
 const IN_TUNE_CENTS = 3;
 
@@ -45,6 +47,7 @@ export const NoteReadout = ({
   const { t } = useTranslation('transcribe');
   const { selectedAlternates } = useSettings().settings;
   const { formatNote } = useMusicLabels();
+  const height = SYMBOL_HEIGHTS[useIsLandscape() ? 'landscape' : 'portrait'];
   const writtenMidi =
     countIn || concertMidi === undefined
       ? null
@@ -79,23 +82,28 @@ export const NoteReadout = ({
   const color = countIn || cents !== null ? 'accentText' : 'textMuted';
   return (
     <View style={styles.readout}>
-      <View style={styles.symbolFrame}>
+      <View style={[styles.symbolFrame, { height }]}>
         {symbol ? (
           <AppText
             variant="display"
             color={color}
             allowFontScaling={false}
-            style={styles.symbol}
+            style={{ fontSize: SYMBOL_FONT_RATIO * height, lineHeight: height }}
           >
             {symbol}
             {pitch && (
-              <AppText variant="metric" color={color} style={styles.octave}>
+              <AppText
+                variant="metric"
+                color={color}
+                style={{ lineHeight: height }}
+                allowFontScaling={false}
+              >
                 {pitch.octave}
               </AppText>
             )}
           </AppText>
         ) : (
-          <AppIcon icon={Ear} color="textMuted" size={44} />
+          <AppIcon icon={Ear} color="textMuted" size={40} />
         )}
       </View>
       <AppText
@@ -125,8 +133,6 @@ export const NoteReadout = ({
 
 const styles = StyleSheet.create({
   readout: { alignItems: 'center', gap: SPACING.sm },
-  symbolFrame: { height: SYMBOL_HEIGHT, justifyContent: 'center' },
-  symbol: { fontSize: 60, lineHeight: SYMBOL_HEIGHT },
-  octave: { lineHeight: SYMBOL_HEIGHT },
+  symbolFrame: { justifyContent: 'center' },
   hidden: { opacity: 0 },
 });
