@@ -22,7 +22,7 @@ const A4: SpelledPitch = { step: 5, alteration: 0, octave: 4 };
 const CHORD_VOLUME_STEP = 5;
 
 export const SoundSection = (): ReactNode => {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'calibration']);
   const navigation = useNavigation();
   const { colors } = useAppTheme();
   const { formatPitch } = useMusicLabels();
@@ -70,7 +70,7 @@ export const SoundSection = (): ReactNode => {
         </ControlRow>
         <Row
           title={t('calibration')}
-          value={t('milliseconds', {
+          value={t('calibration:milliseconds', {
             value: settings.latencyOffsetsMs[settings.audioRoute],
           })}
           showChevron
