@@ -103,7 +103,7 @@ export const scenes = [
     'editor:durations.eighth',
     'save',
   ]),
-  createScene('leave', openSong, ['editor:keypad.sharp', 'back']),
+  createScene('leave', openSong, ['editor:keypad.natural', 'back']),
   createScene('draft-row', leaveDraft),
   createScene('draft', async context => {
     const { page, t, tap } = context;

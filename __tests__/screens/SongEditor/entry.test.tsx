@@ -149,6 +149,15 @@ describe('measures', () => {
     expect(listStaffNotes()).toEqual(['E4']);
   });
 
+  it('does not offer to remove the empty measure of the cursor', async () => {
+    await launchEditor();
+
+    await pressKeys('Whole note', 'C', /Measure actions$/);
+
+    expect(screen.getByText('Measure 2')).toBeOnTheScreen();
+    expect(screen.queryByText('Remove this measure')).toBeNull();
+  });
+
   it('starts a song with a pickup on its last beat', async () => {
     await launchEditor();
 
@@ -221,6 +230,17 @@ describe('playback', () => {
     await advanceTime();
 
     expect(screen.getByLabelText(/^Current note D4/)).toBeOnTheScreen();
+  });
+
+  it('shows progress while the audio is prepared', async () => {
+    const { audioOutput } = await launchEditor();
+    await press('C');
+    audioOutput.writeDelayMs = 2000;
+
+    await press('Play');
+    await advanceTime(600);
+
+    expect(screen.getByText(/^Preparing…/)).toBeOnTheScreen();
   });
 
   it('stops at an edit', async () => {

@@ -48,6 +48,14 @@ export const insertMeasure = (
   );
 };
 
+/** False for the empty measure that holds only the cursor. */
+export const hasNotesInMeasure = (
+  song: EditorSong,
+  measureIndex: number,
+): boolean =>
+  song.notes.length > 0 &&
+  getSongEndTick(song) > measureIndex * getMeasureTicks(song);
+
 /** A note that is tied into or out of the measure loses its part in it. */
 export const removeMeasure = (
   state: EditorState,

@@ -12,6 +12,7 @@ import { PillButton } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
 import { getNotePosition } from '@/domain/editor/editorState';
 import { formatWrittenChord } from '@/domain/theory/chords';
+import { useFormatPercent } from '@/hooks/useFormatPercent';
 import { useSettings } from '@/store/SettingsContext';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/theme';
 
@@ -31,6 +32,8 @@ export const MeasureBar = ({
 }: MeasureBarProps): ReactNode => {
   const { t } = useTranslation(['editor', 'common']);
   const { noteNames } = useSettings().settings;
+  const formatPercent = useFormatPercent();
+  const { preparationProgress } = editor;
   const { song, selectedIndex } = editor.state;
   const { measureIndex, beatIndex } = getNotePosition(song, selectedIndex);
   const position = { measure: measureIndex + 1, beat: beatIndex + 1 };
@@ -51,7 +54,11 @@ export const MeasureBar = ({
           maxFontSizeMultiplier={1.3}
           style={styles.positionText}
         >
-          {t('position', position)}
+          {preparationProgress === null
+            ? t('position', position)
+            : t('preparing', {
+                percent: formatPercent(100 * preparationProgress),
+              })}
         </AppText>
         <AppIcon icon={ChevronDown} color="textMuted" size={16} />
       </Touchable>

@@ -5,9 +5,13 @@ import Hash from 'lucide-react-native/icons/hash';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/ActionSheet';
+import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { getNotePosition } from '@/domain/editor/editorState';
-import { insertMeasure, removeMeasure } from '@/domain/editor/measureEdits';
+import {
+  hasNotesInMeasure,
+  insertMeasure,
+  removeMeasure,
+} from '@/domain/editor/measureEdits';
 
 import type { EditorSheetProps } from './useEditor';
 
@@ -21,6 +25,12 @@ export const MeasureSheet = ({
   const { t } = useTranslation('editor');
   const { song, selectedIndex } = editor.state;
   const { measureIndex } = getNotePosition(song, selectedIndex);
+  const removeAction: SheetAction = {
+    label: t('measure.remove'),
+    icon: Trash,
+    destructive: true,
+    onPress: () => editor.edit(state => removeMeasure(state, measureIndex)),
+  };
   return (
     <ActionSheet
       title={t('measure.title', { measure: measureIndex + 1 })}
@@ -39,13 +49,7 @@ export const MeasureSheet = ({
             editor.edit(state => insertMeasure(state, measureIndex + 1)),
         },
         { label: t('measure.goTo'), icon: Hash, onPress: onGoTo },
-        {
-          label: t('measure.remove'),
-          icon: Trash,
-          destructive: true,
-          onPress: () =>
-            editor.edit(state => removeMeasure(state, measureIndex)),
-        },
+        ...(hasNotesInMeasure(song, measureIndex) ? [removeAction] : []),
       ]}
     />
   );

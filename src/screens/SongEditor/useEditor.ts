@@ -24,11 +24,11 @@ import { useNoteSound } from '@/hooks/useNoteSound';
 import { useShowToast } from '@/store/ToastContext';
 import type { SpelledPitch } from '@/types/pitch';
 
-import { useEditorPlayback } from './useEditorPlayback';
+import { useEditorPlayback, type EditorPlayback } from './useEditorPlayback';
 
 type PitchEdit = (state: EditorState, pitch: SpelledPitch) => EditorState;
 
-export type EditorControls = {
+export type EditorControls = Omit<EditorPlayback, 'play' | 'stop'> & {
   state: EditorState;
   edit: (edit: Edit, mergeKey?: string) => void;
   /** Applies `edit` and sounds `pitch`, or reports that it is out of range. */
@@ -39,8 +39,6 @@ export type EditorControls = {
   canRedo: boolean;
   undo: () => void;
   redo: () => void;
-  isPlaying: boolean;
-  playingNoteIndex: number | null;
   togglePlayback: () => void;
 };
 
@@ -101,6 +99,7 @@ export const useEditor = (initialSong: EditorSong): EditorControls => {
     undo: () => updateHistory(undoEdit),
     redo: () => updateHistory(redoEdit),
     isPlaying: playback.isPlaying,
+    preparationProgress: playback.preparationProgress,
     playingNoteIndex: playback.playingNoteIndex,
     togglePlayback: () => {
       stopNote();

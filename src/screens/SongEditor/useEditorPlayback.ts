@@ -11,8 +11,10 @@ import type { Timeline } from '@/types/timeline';
 
 type PlayRequest = { timeline: Timeline; firstNoteIndex: number };
 
-type EditorPlayback = {
+export type EditorPlayback = {
   isPlaying: boolean;
+  /** 0 to 1 while a long song is being rendered, and otherwise `null`. */
+  preparationProgress: number | null;
   playingNoteIndex: number | null;
   /** Plays from the measure of the selected note, or else from the start. */
   play: (state: EditorState) => void;
@@ -41,6 +43,7 @@ export const useEditorPlayback = (): EditorPlayback => {
 
   return {
     isPlaying: state.status !== 'stopped',
+    preparationProgress: state.status === 'preparing' ? state.progress : null,
     playingNoteIndex:
       request && eventIndex !== null
         ? request.firstNoteIndex + eventIndex
