@@ -127,8 +127,10 @@ describe('shareJsonFile', () => {
 });
 
 describe('subscribeToIncomingFiles', () => {
-  it('reports the launch file once', async () => {
-    Linking.getInitialURL.mockResolvedValue('content://mail/1');
+  it('reports the launch file of each Android activity', async () => {
+    Linking.getInitialURL
+      .mockResolvedValueOnce('content://mail/1')
+      .mockResolvedValueOnce('content://mail/2');
     const files = createFiles();
     const listener = jest.fn();
 
@@ -136,7 +138,10 @@ describe('subscribeToIncomingFiles', () => {
     files.subscribeToIncomingFiles(listener);
     await Promise.resolve();
 
-    expect(listener).toHaveBeenCalledTimes(1);
+    expect(listener.mock.calls.map(([{ uri }]) => uri)).toEqual([
+      'content://mail/1',
+      'content://mail/2',
+    ]);
   });
 
   it('reports file URLs and ignores other links', () => {

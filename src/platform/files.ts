@@ -67,8 +67,6 @@ const readLocalFile = async (
 export const createFiles = (): Files => {
   // A receiving app can read a shared file at any time, so it stays until the next launch.
   const launchCleanup = removeTemporaryPath(TRANSFER_DIRECTORY);
-  // Android's `getInitialURL` repeats its result.
-  let hasRequestedInitialUrl = false;
 
   const createTransferDirectory = async (): Promise<string> => {
     await launchCleanup;
@@ -119,10 +117,9 @@ export const createFiles = (): Files => {
           listener({ uri: url, sizeBytes: null });
         }
       };
-      if (!hasRequestedInitialUrl) {
-        hasRequestedInitialUrl = true;
-        Linking.getInitialURL().then(reportUrl);
-      }
+      // On Android the JavaScript runtime outlives its activity, and each new
+      // activity subscribes with its own launch file. A repeated import adds nothing.
+      Linking.getInitialURL().then(reportUrl);
       const subscription = Linking.addEventListener('url', ({ url }) =>
         reportUrl(url),
       );

@@ -40,6 +40,17 @@ describe('built-in libraries', () => {
   });
 });
 
+it('stays on the Library list across tabs after leaving a Song list', async () => {
+  await launchWithTier('free');
+  await pressRow('Major scales');
+  await press('Back');
+
+  await press('Settings', 'tab');
+  await press('Library', 'tab');
+
+  expect(queryRow('Major scales')).toBeOnTheScreen();
+});
+
 describe('the Continue card', () => {
   it('is absent before the first attempt', async () => {
     await launchWithTier('free');

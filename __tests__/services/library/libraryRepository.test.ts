@@ -75,6 +75,15 @@ it('leaves no record of a deleted library', async () => {
   ).toEqual([]);
 });
 
+it('removes the drafts of a deleted library and of its songs', async () => {
+  const draftKeys = [`draft/${libraryId}/a`, `draft/${songId}/b`];
+  draftKeys.forEach(key => store.storage.entries.set(key, '{}'));
+
+  await store.runEdit(context => deleteLibrary(context, libraryId));
+
+  expect(draftKeys.filter(key => store.storage.entries.has(key))).toEqual([]);
+});
+
 describe('an unreadable record', () => {
   it('of a summary is rebuilt from its song', async () => {
     store.storage.entries.set(`song-summary/${songId}`, '{');

@@ -29,9 +29,11 @@ type ListRowProps = {
   onOpenMenu?: () => void;
 };
 
-/** Wraps a line between facts and never inside one. */
+/** A line of several facts wraps between them and never inside one. */
 export const joinDetails = (details: string[]): string =>
-  details.map(detail => detail.replace(/ /g, '\u00a0')).join(' · ');
+  details.length === 1
+    ? details[0]
+    : details.map(detail => detail.replace(/ /g, '\u00a0')).join(' · ');
 
 /** A row of the Library list or the Song list. Its accessible name starts with `title`. */
 export const ListRow = ({

@@ -42,6 +42,7 @@ const BuiltInSection = (): ReactNode => {
   const { t } = useTranslation('library');
   const { builtInLibraries } = useLibraries();
   const { latestAttempt } = useHistory();
+  const openLibrary = useOpenLibrary();
   // The first library must stay in view on a small screen.
   const hasRoomForIntroduction = !useIsLandscape() && !latestAttempt;
   return (
@@ -51,7 +52,11 @@ const BuiltInSection = (): ReactNode => {
       <SectionLabel title={t('builtIn')} />
       <RowGroup>
         {builtInLibraries.map(library => (
-          <LibraryRow key={library.id} library={library} />
+          <LibraryRow
+            key={library.id}
+            library={library}
+            onPress={() => openLibrary(library.id)}
+          />
         ))}
       </RowGroup>
       {!hasRoomForIntroduction && <IntroductionCard />}
@@ -88,6 +93,8 @@ export const LibraryListScreen = (): ReactNode => {
           <RowGroupItem index={index} rowCount={userLibraries.length}>
             <UserLibraryRow
               library={item}
+              // Releasing the long press that opened the menu is not a tap.
+              onPress={() => !librarySheet && openLibrary(item.id)}
               onOpenMenu={() => openLibraryMenu(item)}
             />
           </RowGroupItem>

@@ -20,7 +20,6 @@ import { AppIcon } from '@/components/AppIcon';
 import { ListRow } from '@/components/library/ListRow';
 import { useAccess } from '@/hooks/useAccess';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
-import { useOpenLibrary } from '@/hooks/useOpenLibrary';
 import { useLibraries } from '@/store/LibraryContext';
 import type { Library } from '@/types/song';
 
@@ -33,16 +32,20 @@ const BUILT_IN_ICONS: Record<string, LucideIcon | undefined> = {
   etudes: BookOpen,
 };
 
-type LibraryRowProps = { library: Library; onOpenMenu?: () => void };
+type LibraryRowProps = {
+  library: Library;
+  onPress: () => void;
+  onOpenMenu?: () => void;
+};
 
 export const LibraryRow = ({
   library,
+  onPress,
   onOpenMenu,
 }: LibraryRowProps): ReactNode => {
   const { t } = useTranslation('library');
   const { tier, isLibraryLocked } = useAccess();
   const { getLibraryName } = useMusicLabels();
-  const openLibrary = useOpenLibrary();
   const count = useLibraries().countSongs(library.id);
   const isLocked = isLibraryLocked(library);
   return (
@@ -62,7 +65,7 @@ export const LibraryRow = ({
           )}
         </>
       }
-      onPress={() => openLibrary(library.id)}
+      onPress={onPress}
       onOpenMenu={onOpenMenu}
     />
   );

@@ -4,10 +4,11 @@ import {
   removeLibraryRecord,
   removeSongRecords,
 } from './libraryRepository';
+import { removeOwnedDrafts } from '../draftRepository';
 import { removeSongHistory } from '../history/historyRepository';
 import { removeSongTempos } from '../songTempoRepository';
 
-/** Removes user songs with their attempts. Streaks and badges stay. */
+/** Removes user songs with their attempts, tempos and drafts. Streaks and badges stay. */
 export const deleteSongs = async (
   { transaction }: EditContext,
   songIds: string[],
@@ -15,6 +16,7 @@ export const deleteSongs = async (
   songIds.forEach(songId => removeSongRecords(transaction, songId));
   await removeSongHistory(transaction, songIds);
   await removeSongTempos(transaction, songIds);
+  await removeOwnedDrafts(transaction, songIds);
 };
 
 export const deleteLibrary = async (
@@ -22,5 +24,6 @@ export const deleteLibrary = async (
   libraryId: string,
 ): Promise<void> => {
   await deleteSongs(context, listSongIds(context.index, libraryId));
+  await removeOwnedDrafts(context.transaction, [libraryId]);
   removeLibraryRecord(context.transaction, libraryId);
 };

@@ -9,6 +9,7 @@ import {
   SUMMARY_FORMAT,
   SUMMARY_KEY_PREFIX,
 } from './libraryRecords';
+import { readRecordsByPrefix } from '../storage/readRecords';
 import type { ReadResult } from '../storage/recordFormat';
 import type { RecordReader, Transaction } from '../storage/recordStore';
 
@@ -94,12 +95,12 @@ export const readLibraryIndex = async (
   reader: RecordReader,
 ): Promise<LibraryIndex> => {
   const songs = await readSummaries(reader);
-  const libraries = listFoundValues(
-    await reader.readMany(
-      LIBRARY_FORMAT,
-      await reader.listKeys(LIBRARY_KEY_PREFIX),
-    ),
-  ).sort(compareSortOrder);
+  const records = await readRecordsByPrefix(
+    reader,
+    LIBRARY_FORMAT,
+    LIBRARY_KEY_PREFIX,
+  );
+  const libraries = [...records.values()].sort(compareSortOrder);
 
   const libraryIds = new Set(libraries.map(({ id }) => id));
   for (const { libraryId, updatedAt } of songs) {
