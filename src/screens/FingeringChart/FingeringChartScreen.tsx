@@ -90,9 +90,9 @@ export const FingeringChartScreen = (): ReactNode => {
 const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.md, paddingBottom: SPACING.md },
   landscapeBody: { flexDirection: 'row' },
-  chart: { flex: 5 },
+  chart: { flexGrow: 5, flexBasis: 0 },
   row: { height: ROW_HEIGHT },
-  sideDetails: { flex: 4 },
+  sideDetails: { flexGrow: 4, flexBasis: 0 },
   // A fixed height keeps the chart still when the number of alternates changes.
   bottomDetails: { flexGrow: 0, height: 176 },
   details: { gap: SPACING.sm },
