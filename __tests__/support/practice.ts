@@ -170,5 +170,5 @@ export const playToResult = async (services, fingerings?, timing?) => {
 export const chooseOption = async (name, role = 'switch') => {
   await press('Practice options');
   await press(name, role);
-  await press('Done');
+  await press('Close');
 };

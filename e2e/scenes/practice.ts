@@ -1,9 +1,15 @@
-import { D_MAJOR_BEATS, openDMajor, playBeats } from '../support/practice';
+import {
+  createFingers,
+  D_MAJOR_BEATS,
+  openDMajor,
+  playBeats,
+} from '../support/practice';
 
 /** Wrong valves on both C♯5s and on C♯4. */
 const FLAWED_BEATS = D_MAJOR_BEATS.with(6, '2').with(9, '2').with(26, '12');
 /** Two more correct notes bring back the notes-in-a-row pill. */
-const STREAK_DELAY_MS = 1400;
+const STREAK_DELAY_MS = 900;
+const LEARN_NOTE_MS = 900;
 const TWO_MEASURE_BEATS = D_MAJOR_BEATS.slice(0, 8);
 
 const openOptions = async context => {
@@ -40,8 +46,25 @@ const startLearnMode = async context => {
   await openOptions(context);
   await tap(t('practice:learnMode'), 'switch');
   await tap(t('practice:options.hintModes.never'), 'radio');
-  await tap(t('done'));
+  await tap(t('close'));
   await tap(t('play'));
+};
+
+const finishLearnMode = async context => {
+  const { page, t, tap } = context;
+  await openMeasureDrill(context);
+  await tap(t('practice:loop'), 'switch');
+  await tap(t('practice:options.title'));
+  await tap(t('practice:learnMode'), 'switch');
+  await tap(t('close'));
+  await tap(t('play'));
+  const fingers = await createFingers(page);
+  for (const digits of TWO_MEASURE_BEATS) {
+    await fingers.holdValves(digits);
+    await page.waitForTimeout(LEARN_NOTE_MS);
+  }
+  await page.getByText(t('practice:learnDone.title')).waitFor();
+  await fingers.holdValves('0');
 };
 
 export const scenes = [
@@ -69,6 +92,21 @@ export const scenes = [
   },
   { name: 'practice-options', open: openOptions },
   { name: 'practice-learn', open: startLearnMode },
+  { name: 'practice-learn-done', open: finishLearnMode },
+  {
+    name: 'practice-count-in-left-handed',
+    query: 'tier=standard',
+    open: async ({ page, t, tap }) => {
+      await tap(t('catalog:libraries.etudes'));
+      await tap(t('catalog:songs.tarantella'));
+      await tap(t('practice:options.title'));
+      await tap(t('practice:options.leftHanded'), 'switch');
+      await tap(t('practice:options.raiseTempo'), 'switch');
+      await tap(t('close'));
+      await tap(t('play'));
+      await page.getByRole('timer').waitFor();
+    },
+  },
   { name: 'practice-drill', open: openMeasureDrill },
   {
     name: 'practice-result-misses',
@@ -87,6 +125,15 @@ export const scenes = [
         '13',
         '12',
       ]),
+  },
+  {
+    name: 'practice-result-no-input',
+    open: async context => {
+      const { page, t, tap } = context;
+      await openMeasureDrill(context);
+      await tap(t('play'));
+      await page.getByText(t('practice:result.noInput')).waitFor();
+    },
   },
   {
     name: 'practice-result-late',

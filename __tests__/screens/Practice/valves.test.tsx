@@ -91,15 +91,18 @@ it('starts a portrait pass released although the last one was stopped with valve
   expect(listPressedValves()).toEqual([]);
 });
 
-it('lets a screen reader latch a valve', async () => {
-  await openInLandscape();
+it.each(['accessibilityTap', 'accessibilityAction'])(
+  'latches a valve on the %s of a screen reader',
+  async eventName => {
+    await openInLandscape();
 
-  await act(async () =>
-    fireEvent(screen.getByLabelText('Valve 2'), 'accessibilityAction'),
-  );
+    await act(async () =>
+      fireEvent(screen.getByLabelText('Valve 2'), eventName),
+    );
 
-  expect(listPressedValves()).toEqual(['Valve 2']);
-});
+    expect(listPressedValves()).toEqual(['Valve 2']);
+  },
+);
 
 it('draws larger valves for a larger button size', async () => {
   const sizes = [];

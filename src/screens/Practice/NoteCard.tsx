@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
@@ -59,23 +59,28 @@ export const NoteCard = ({
           count: listValveNumbers(valveMask).length,
           valves: formatValves(valveMask),
         });
+  const title = joinPhrases(
+    formatEventName(eventIndex),
+    mistake ? t(`mistake.${mistake.kind}`) : null,
+  );
+  const detail = mistake ? formatMistakeValves(mistake) : valvesText;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(joinPhrases(title, detail));
+  }, [title, detail]);
 
   return (
     <Touchable
-      aria-live="polite"
       accessibilityHint={t('common:close')}
       onPress={onClose}
       style={styles.card}
     >
       <View style={styles.texts}>
         <SingleLineText variant="strong" color={mistake ? 'missed' : 'text'}>
-          {joinPhrases(
-            formatEventName(eventIndex),
-            mistake ? t(`mistake.${mistake.kind}`) : null,
-          )}
+          {title}
         </SingleLineText>
         <SingleLineText variant="secondary" color="textMuted">
-          {mistake ? formatMistakeValves(mistake) : valvesText}
+          {detail}
         </SingleLineText>
       </View>
       {!mistake && <ValveDots valveMask={valveMask} size={24} />}

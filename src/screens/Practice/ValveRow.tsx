@@ -8,9 +8,8 @@ import type { ValveLog } from '@/services/practice/valveLog';
 import { useServices } from '@/store/ServicesContext';
 import { SPACING } from '@/theme/theme';
 
+import { createActivationProps } from './controls/activationProps';
 import type { PracticeLayout } from './practiceLayout';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 type ValveRowProps = { layout: PracticeLayout; valveLog: ValveLog };
 
@@ -37,12 +36,10 @@ export const ValveRow = memo(
         <View
           key={valveNumber}
           testID={`valve-${valveNumber}`}
-          accessible
+          {...createActivationProps(() => toggleValve(valveNumber))}
           role="button"
           aria-label={t('valve', { number: valveNumber })}
           aria-selected={isPressed}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={() => toggleValve(valveNumber)}
           style={[
             styles.hitArea,
             bounds,

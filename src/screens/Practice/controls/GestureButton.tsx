@@ -4,9 +4,10 @@ import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 
 import { IconCircle, type IconCircleProps } from '@/components/IconCircle';
 
+import { createActivationProps } from './activationProps';
+
 const MAX_TAP_DURATION_MS = 5000;
 const MAX_TAP_DISTANCE = 32;
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 type GestureButtonProps = IconCircleProps &
   Pick<AccessibilityProps, 'role' | 'aria-checked'> & {
@@ -39,12 +40,10 @@ export const GestureButton = ({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
+        {...createActivationProps(onPress)}
         role={role}
         aria-label={label}
         aria-checked={isChecked}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={onPress}
         style={isPressed && styles.pressed}
       >
         <IconCircle {...circleProps} />

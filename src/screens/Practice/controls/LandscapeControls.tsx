@@ -16,8 +16,8 @@ import {
   StatsButton,
 } from './TransportButtons';
 
-/** In a narrower area the title needs the Stats button's width. */
-const MIN_WIDTH_WITH_STATS = 420;
+/** A narrower area has no Stats button, and smaller stepper text. */
+const MIN_WIDE_WIDTH = 420;
 
 /** Two rows beside the valves. */
 export const LandscapeControls = ({
@@ -31,7 +31,7 @@ export const LandscapeControls = ({
 }: BarProps): ReactNode => {
   const { leftHanded } = useSettings().settings;
   const { isActive } = session;
-  const showsStats = !isActive && layout.controlsWidth >= MIN_WIDTH_WITH_STATS;
+  const isWide = layout.controlsWidth >= MIN_WIDE_WIDTH;
   return (
     <View
       style={[
@@ -42,14 +42,16 @@ export const LandscapeControls = ({
     >
       <View style={styles.row}>
         <View style={styles.buttons}>
-          {!isActive && <BackButton />}
+          <BackButton />
           <PlayButton session={session} />
           <LoopButton controls={controls} />
           {!isActive && <OptionsButton session={session} />}
         </View>
         <TitleBlock title={title} subtitle={subtitle} />
         {isActive && <RunningScore session={session} controls={controls} />}
-        {showsStats && onOpenStats && <StatsButton onPress={onOpenStats} />}
+        {!isActive && isWide && onOpenStats && (
+          <StatsButton onPress={onOpenStats} />
+        )}
       </View>
       {isActive ? (
         <View style={styles.row}>
@@ -63,7 +65,10 @@ export const LandscapeControls = ({
       ) : (
         <View style={styles.setupRow}>
           {noteCard || (
-            <SetupSteppers controls={controls} arrangement="compact" />
+            <SetupSteppers
+              controls={controls}
+              arrangement={isWide ? 'inline' : 'compact'}
+            />
           )}
         </View>
       )}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 
@@ -46,10 +47,17 @@ export const RunningScore = ({
   );
 };
 
+type StatusPillProps = {
+  session: PracticeSession;
+  /** Shows the notes in a row as a bare number, to leave room for the title. */
+  isCompact?: boolean;
+};
+
 /** What the player is waiting for, or else the notes in a row. */
 export const StatusPill = ({
   session: { preparingFraction, progress },
-}: Pick<LiveStatusProps, 'session'>): ReactNode => {
+  isCompact,
+}: StatusPillProps): ReactNode => {
   const { t } = useTranslation('practice');
   if (preparingFraction !== null) {
     return <Pill label={t('live.preparing')} tone="neutral" />;
@@ -57,12 +65,13 @@ export const StatusPill = ({
   if (progress.eventIndex === null && progress.results.length === 0) {
     return <Pill label={t('live.getReady')} tone="neutral" />;
   }
+  const { streakCount } = progress;
+  const streakText = t('live.inARow', { count: streakCount });
   return (
-    progress.streakCount >= MIN_SHOWN_STREAK_COUNT && (
-      <Pill
-        icon={Zap}
-        label={t('live.inARow', { count: progress.streakCount })}
-      />
+    streakCount >= MIN_SHOWN_STREAK_COUNT && (
+      <View accessible aria-label={streakText}>
+        <Pill icon={Zap} label={isCompact ? `${streakCount}` : streakText} />
+      </View>
     )
   );
 };

@@ -21,6 +21,7 @@ const LABELLED_STEPPER_HEIGHT = 60;
 export const PortraitHeader = ({
   title,
   subtitle,
+  layout,
   controls,
   session,
   noteCard,
@@ -31,7 +32,10 @@ export const PortraitHeader = ({
       <View style={styles.header}>
         <PlayButton session={session} />
         <TitleBlock title={title} subtitle={subtitle} />
-        <StatusPill session={session} />
+        <StatusPill
+          session={session}
+          isCompact={layout.isShort || controls.setup.isLooping}
+        />
         <RunningScore session={session} controls={controls} />
       </View>
     ) : (

@@ -14,8 +14,8 @@ const MAX_FULL_SIZE_FONT_SCALE = 1.1;
 
 type SetupSteppersProps = {
   controls: SetupControls;
-  /** `labelled` and `compact` are side by side; `stacked` has tempo above key. */
-  arrangement: 'labelled' | 'compact' | 'stacked';
+  /** `stacked` has tempo above key; the others are side by side. */
+  arrangement: 'labelled' | 'inline' | 'compact' | 'stacked';
 };
 
 /** The visible alternative to the swipes on the staff. */

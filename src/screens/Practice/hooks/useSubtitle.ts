@@ -15,7 +15,7 @@ export const useSubtitle = (
   { isActive, passes }: PracticeSession,
 ): string => {
   const { t } = useTranslation(['practice', 'common']);
-  const { formatConcertKey } = useMusicLabels();
+  const { formatConcertKey, formatWrittenKey } = useMusicLabels();
   const { getSongStats } = useHistory();
   const formatPercent = useFormatPercent();
   const formatMeasureRange = useFormatMeasureRange();
@@ -33,6 +33,7 @@ export const useSubtitle = (
           })
         : null,
       t('common:bpm', { value: setup.tempoBpm }),
+      setup.changesKeyWhenClean && formatWrittenKey(music, setup.transpose),
     );
   }
   if (songId === null) {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '@/components/AppButton';
 import { AudioRouteControl } from '@/components/AudioRouteControl';
 import { ControlRow } from '@/components/ControlRow';
 import { Row } from '@/components/Row';
@@ -32,15 +31,11 @@ export const OptionsSheet = ({
   onCalibrate,
   onClose,
 }: OptionsSheetProps): ReactNode => {
-  const { t } = useTranslation(['practice', 'common', 'calibration']);
+  const { t } = useTranslation(['practice', 'calibration']);
   const { settings, updateSettings } = useSettings();
   const { offsetMs } = useLatencyOffset();
   return (
-    <Sheet
-      title={t('options.title')}
-      onClose={onClose}
-      footer={<AppButton label={t('common:done')} onPress={onClose} />}
-    >
+    <Sheet title={t('options.title')} onClose={onClose}>
       <RowGroup>
         <SwitchRow
           title={t('learnMode')}

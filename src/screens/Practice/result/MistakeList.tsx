@@ -32,16 +32,17 @@ const MistakeRow = ({ name, mistakes }: MistakeRowProps): ReactNode => {
   const { t } = useTranslation('practice');
   const formatMistakeValves = useFormatMistakeValves();
   const [mistake] = mistakes;
-  const detail = joinPhrases(
-    t(`mistake.${mistake.kind}`),
-    mistakes.length > 1 && t('mistake.repeated', { count: mistakes.length }),
-  );
+  const title =
+    mistakes.length > 1
+      ? t('mistake.repeated', { note: name, times: mistakes.length })
+      : name;
+  const detail = t(`mistake.${mistake.kind}`);
   return (
     <Row
       accessible
-      aria-label={joinPhrases(name, detail, formatMistakeValves(mistake))}
+      aria-label={joinPhrases(title, detail, formatMistakeValves(mistake))}
       strong
-      title={name}
+      title={title}
       subtitle={detail}
       trailing={
         <>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
+import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/Pill';
 import { useFormatPercent } from '@/hooks/useFormatPercent';
 import type { CompletedPass } from '@/services/practice/completedPass';
@@ -23,7 +24,12 @@ export const PassList = ({
   const { t } = useTranslation('practice');
   const formatPercent = useFormatPercent();
   return (
-    <View role="radiogroup" aria-label={t('result.passes')} style={styles.list}>
+    <Panel
+      padded={false}
+      role="radiogroup"
+      aria-label={t('result.passes')}
+      style={styles.list}
+    >
       {passes.map(({ id, review }, index) => (
         <PillButton
           key={id}
@@ -36,7 +42,7 @@ export const PassList = ({
           onPress={() => onSelect(index)}
         />
       ))}
-    </View>
+    </Panel>
   );
 };
 
@@ -46,5 +52,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
   },
 });

@@ -21,12 +21,20 @@ const IMPROVING_FROM_PCT = 50;
 
 const RING_SIZES = { min: 108, max: 144, perWindowHeight: 0.17 };
 
-const getVerdict = ({ isNoInput, clean, scorePct }: PassReview) => {
+const getVerdict = ({
+  isNoInput,
+  clean,
+  scorePct,
+  uniformDelayMs,
+}: PassReview) => {
   if (isNoInput) {
     return 'noInput';
   }
   if (clean) {
     return 'clean';
+  }
+  if (uniformDelayMs !== null) {
+    return 'late';
   }
   if (scorePct >= NEARLY_FROM_PCT) {
     return 'nearly';
