@@ -108,7 +108,7 @@ it('draws larger valves for a larger button size', async () => {
   const sizes = [];
   for (const buttonSize of ['small', 'medium', 'large']) {
     await openInLandscape({ buttonSize });
-    const drawing = screen.UNSAFE_getAllByType(Valve)[0].children[0];
+    const drawing = screen.getByTestId('valve-1').findByType(Valve).children[0];
     sizes.push(StyleSheet.flatten(drawing.props.style).width);
     screen.unmount();
   }
