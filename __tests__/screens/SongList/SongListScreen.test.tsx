@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { launchEditor, pressKeys } from '../../support/editor';
 import {
   chooseAction,
   launchWithLibrary,
@@ -7,7 +8,7 @@ import {
   pressRow,
   queryRow,
 } from '../../support/library';
-import { press } from '../../support/renderApp';
+import { advanceTime, press, restartApp } from '../../support/renderApp';
 import { buildFileNote, buildFileSong } from '../../support/songFiles';
 
 const queryButton = name => screen.queryByRole('button', { name });
@@ -125,6 +126,17 @@ it('returns to the Library list after its library is deleted', async () => {
   await press('Delete');
 
   expect(queryRow('Major scales')).toBeOnTheScreen();
+});
+
+it('leads to the draft that a killed app left', async () => {
+  const services = await launchEditor();
+  await pressKeys('C');
+  await advanceTime(5000);
+  await restartApp(services);
+
+  await pressRow('Warmups');
+
+  expect(queryButton(/Untitled/)).toBeOnTheScreen();
 });
 
 describe('sharing', () => {

@@ -1,11 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Download from 'lucide-react-native/icons/download';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useTranslation } from 'react-i18next';
 
+import { DraftRows } from '@/components/DraftRows';
 import { IconButton } from '@/components/IconButton';
 import { ImportProgressSheet } from '@/components/library/ImportProgressSheet';
 import { joinDetails } from '@/components/library/ListRow';
@@ -96,8 +97,16 @@ export const SongListScreen = ({
         data={songs}
         initialNumToRender={INITIAL_ROW_COUNT}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={hasSongs && isLandscape ? newSongButtons : null}
-        ListHeaderComponentStyle={styles.listHeader}
+        ListHeaderComponent={
+          library.builtIn ? null : (
+            <>
+              {hasSongs && isLandscape && (
+                <View style={styles.headerButtons}>{newSongButtons}</View>
+              )}
+              <DraftRows libraryId={libraryId} />
+            </>
+          )
+        }
         ListEmptyComponent={
           <StateMessage
             icon={ListMusic}
@@ -122,5 +131,5 @@ export const SongListScreen = ({
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingBottom: SPACING.xl },
-  listHeader: { paddingBottom: SPACING.md },
+  headerButtons: { paddingBottom: SPACING.md },
 });
