@@ -15,8 +15,6 @@ import { advanceTime, press, renderApp } from './renderApp';
 import { buildEvenMusic, RUN_FINGERINGS, RUN_MIDIS } from './scoring';
 import { FakeBilling } from '../../dev/fakes/FakeBilling';
 
-export { buildEvenMusic };
-
 const READ_INTERVAL_MS = 100;
 /** The silence at the start of every audio file. */
 const LEAD_IN_MS = 200;

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { getNoteAccuracyPct } from '@/domain/progress/noteAccuracy';
+import { readHistorySummary } from '@/services/history/historyRepository';
+import { createRecordStore } from '@/services/storage/recordStore';
+
 import {
   chooseOption,
   listNoteLabels,
@@ -81,6 +85,20 @@ describe('"Drill these notes"', () => {
     expect(screen.getByLabelText('Score 100%')).toBeOnTheScreen();
     expect(await readAttempts(services)).toHaveLength(1);
   });
+});
+
+it('counts the notes of a drill toward the accuracy per note', async () => {
+  const services = await openImportedMusic();
+  await press('Practice options');
+  await press('Drill these measures');
+
+  await playToResult(services, ['1', '12', '1', '23']);
+
+  const { noteAccuracy } = await readHistorySummary(
+    createRecordStore(services.storage),
+  );
+  expect(getNoteAccuracyPct(noteAccuracy, 62)).toBe(0);
+  expect(getNoteAccuracyPct(noteAccuracy, 64)).toBe(100);
 });
 
 describe('rewards', () => {

@@ -8,7 +8,7 @@ const MIN_CORRECT_CREDIT = 0.6;
 /** Keeps a credit of exactly 60% correct despite binary rounding of timestamps. */
 const CREDIT_TOLERANCE = 1e-6;
 
-export type ScoredWindow = { startMs: number; endMs: number };
+type ScoredWindow = { startMs: number; endMs: number };
 
 /** The note without the grace at each edge: 50 ms, or a third of a shorter note. */
 export const getScoredWindow = ({

@@ -1,6 +1,6 @@
 import type { ValveMask } from '@/types/pitch';
 
-export type TouchPoint = { pageX: number; pageY: number };
+type TouchPoint = { pageX: number; pageY: number };
 
 /** A rectangle in page coordinates. Its right and bottom edges are excluded. */
 export type ValveHitArea = {

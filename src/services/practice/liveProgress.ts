@@ -1,5 +1,4 @@
-import { scoreNote } from '@/domain/scoring/scoreNote';
-import type { ScoringTarget, ValveChange } from '@/types/scoring';
+import type { ScoringTarget } from '@/types/scoring';
 import type { Timeline } from '@/types/timeline';
 
 import type { RunProgress } from './run';
@@ -15,7 +14,7 @@ export const MAX_DELIVERY_DELAY_MS = 300;
 export const updateLiveResults = (
   results: readonly boolean[],
   targets: readonly ScoringTarget[],
-  changes: readonly ValveChange[],
+  checkCorrect: (target: ScoringTarget) => boolean,
   { timeMs, previousTimeMs }: { timeMs: number; previousTimeMs: number },
 ): readonly boolean[] => {
   let firstIndex = results.length;
@@ -29,9 +28,7 @@ export const updateLiveResults = (
   while (endIndex < targets.length && targets[endIndex].endMs <= timeMs) {
     endIndex += 1;
   }
-  const recentResults = targets
-    .slice(firstIndex, endIndex)
-    .map(target => scoreNote(target, changes).correct);
+  const recentResults = targets.slice(firstIndex, endIndex).map(checkCorrect);
   return recentResults.every(
     (correct, offset) => correct === results[firstIndex + offset],
   )

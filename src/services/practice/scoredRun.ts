@@ -1,8 +1,12 @@
 import { reviewPass } from '@/domain/scoring/reviewPass';
 import { listScoringTargets } from '@/domain/scoring/scoreAttempt';
-import { computeCredit, getScoredWindow } from '@/domain/scoring/scoreNote';
+import {
+  computeCredit,
+  getScoredWindow,
+  scoreNote,
+} from '@/domain/scoring/scoreNote';
 import { shiftValveChanges } from '@/domain/scoring/valveChanges';
-import type { PassReview, ValveChange } from '@/types/scoring';
+import type { PassReview, ScoringTarget } from '@/types/scoring';
 
 import {
   checkSameProgress,
@@ -24,7 +28,7 @@ import type { PlaybackRun } from '../playback/playbackRun';
 
 const MAX_UPDATE_INTERVAL_MS = 50;
 
-export type ScoredRunOptions = RunOptions & {
+type ScoredRunOptions = RunOptions & {
   playback: Pick<PlaybackRun, 'passCount' | 'getPassStartMs'>;
   /** How much later than the player reports it the sound is heard. */
   latencyOffsetMs: number;
@@ -52,8 +56,15 @@ export const startScoredRun = (options: ScoredRunOptions): StopRun => {
     playback.getPassStartMs(passIndex) + options.latencyOffsetMs;
   const getPassTimeMs = (passIndex: number): number =>
     clock.getMonotonicMs() - getHeardStartMs(passIndex);
-  const getPassChanges = (passIndex: number): ValveChange[] =>
-    shiftValveChanges(valveLog.getChanges(), -getHeardStartMs(passIndex));
+  /** Live scoring moves one target to the clock, since a long song has thousands of changes. */
+  const getClockTarget = (target: ScoringTarget): ScoringTarget => {
+    const passStartMs = getHeardStartMs(livePassIndex);
+    return {
+      ...target,
+      startMs: passStartMs + target.startMs,
+      endMs: passStartMs + target.endMs,
+    };
+  };
 
   const halt = (): void => {
     isRunning = false;
@@ -76,10 +87,11 @@ export const startScoredRun = (options: ScoredRunOptions): StopRun => {
     ) {
       return null;
     }
-    const changes = getPassChanges(passIndex);
+    const passStartMs = getHeardStartMs(passIndex);
+    const changes = shiftValveChanges(valveLog.getChanges(), -passStartMs);
     const review = reviewPass(timeline, changes, selectedAlternates);
     completedPassCount += 1;
-    valveLog.discardChangesBefore(getHeardStartMs(passIndex));
+    valveLog.discardChangesBefore(passStartMs);
     options.onPassComplete(review, timeMs);
     return review;
   };
@@ -88,7 +100,8 @@ export const startScoredRun = (options: ScoredRunOptions): StopRun => {
     const results = updateLiveResults(
       progress.results,
       targets,
-      getPassChanges(livePassIndex),
+      target =>
+        scoreNote(getClockTarget(target), valveLog.getChanges()).correct,
       { timeMs, previousTimeMs },
     );
     const isSounding = timeMs >= 0 && results.length < targets.length;
@@ -121,13 +134,13 @@ export const startScoredRun = (options: ScoredRunOptions): StopRun => {
     if (progress.eventIndex === null) {
       return;
     }
-    const target = targets[progress.eventIndex];
-    const changes = getPassChanges(livePassIndex);
-    const timeMs = getPassTimeMs(livePassIndex);
+    const target = getClockTarget(targets[progress.eventIndex]);
+    const changes = valveLog.getChanges();
+    const clockMs = clock.getMonotonicMs();
     options.onCreditRamp({
-      from: computeCredit(target, changes, timeMs),
+      from: computeCredit(target, changes, clockMs),
       to: computeCredit(target, changes),
-      durationMs: Math.max(0, getScoredWindow(target).endMs - timeMs),
+      durationMs: Math.max(0, getScoredWindow(target).endMs - clockMs),
     });
   };
 

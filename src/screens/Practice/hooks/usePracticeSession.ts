@@ -15,8 +15,7 @@ import type { SetupControls } from './usePracticeSetup';
 import { useRunFeedback, type RunFeedback } from './useRunFeedback';
 import { useScoredPlay, type PlayEndReason } from './useScoredPlay';
 
-export type PracticeSheet =
-  'options' | 'result' | 'learnDone' | 'screenshotGesture';
+type PracticeSheet = 'options' | 'result' | 'learnDone' | 'screenshotGesture';
 
 export type PracticeSession = RunFeedback & {
   /** True from Play until the music stops, the count-in included. */
