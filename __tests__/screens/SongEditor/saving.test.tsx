@@ -251,6 +251,18 @@ describe('drafts', () => {
     expect(screen.queryByText(DRAFT_OFFER)).toBeNull();
   });
 
+  it('leads from the song list to a draft', async () => {
+    const services = await launchEditor();
+    await press('C');
+    await advanceTime(AUTOSAVE_WAIT_MS);
+    await restartApp(services);
+    await pressRow('Warmups');
+
+    await press(/^Unsaved changes/);
+
+    expect(screen.getByText(DRAFT_OFFER)).toBeOnTheScreen();
+  });
+
   it('opens after a failed read is retried', async () => {
     const { storage } = await launchEditor();
     await press('C');

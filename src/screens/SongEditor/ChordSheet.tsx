@@ -77,6 +77,23 @@ export const ChordSheet = ({
     setNotePart('root');
   };
 
+  const buttons = (
+    <View style={styles.row}>
+      <AppButton
+        label={t('chord.remove')}
+        variant="secondary"
+        disabled={symbol === null}
+        onPress={() => writeChord(null)}
+        style={styles.button}
+      />
+      <AppButton
+        label={t('common:done')}
+        onPress={onClose}
+        style={styles.button}
+      />
+    </View>
+  );
+
   return (
     <Sheet onClose={onClose}>
       <View style={styles.row}>
@@ -101,15 +118,21 @@ export const ChordSheet = ({
           onPress={() => stepMeasure(1)}
         />
       </View>
-      <SegmentedControl
-        label={t('chord.part')}
-        options={NOTE_PARTS.map(value => ({
-          value,
-          label: t(`chord.${value}`),
-        }))}
-        value={notePart}
-        onChange={setNotePart}
-      />
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          {' '}
+          <SegmentedControl
+            label={t('chord.part')}
+            options={NOTE_PARTS.map(value => ({
+              value,
+              label: t(`chord.${value}`),
+            }))}
+            value={notePart}
+            onChange={setNotePart}
+          />
+        </View>
+        {isLandscape && <View style={styles.fill}>{buttons}</View>}
+      </View>
       <ChoiceGrid
         label={t(`chord.${notePart}`)}
         columnCount={isLandscape ? 12 : 6}
@@ -131,20 +154,7 @@ export const ChordSheet = ({
           }),
         )}
       />
-      <View style={styles.row}>
-        <AppButton
-          label={t('chord.remove')}
-          variant="secondary"
-          disabled={symbol === null}
-          onPress={() => writeChord(null)}
-          style={styles.fill}
-        />
-        <AppButton
-          label={t('common:done')}
-          onPress={onClose}
-          style={styles.fill}
-        />
-      </View>
+      {!isLandscape && buttons}
     </Sheet>
   );
 };
@@ -152,4 +162,5 @@ export const ChordSheet = ({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

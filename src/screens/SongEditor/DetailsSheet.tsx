@@ -75,7 +75,13 @@ export const DetailsSheet = ({
   const isFixed = song.openingKey === 'fixed';
 
   return (
-    <Sheet title={t('details.title')} onClose={onClose}>
+    <Sheet
+      title={t('details.title')}
+      onClose={onClose}
+      footer={
+        !isLandscape && <AppButton label={t('common:done')} onPress={onClose} />
+      }
+    >
       <TitleInput editor={editor} />
       <RowGroup>
         <TimeSignatureRow
@@ -116,7 +122,6 @@ export const DetailsSheet = ({
             {},
           )}
       </RowGroup>
-      <AppButton label={t('common:done')} onPress={onClose} />
     </Sheet>
   );
 };
