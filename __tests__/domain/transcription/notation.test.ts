@@ -127,3 +127,14 @@ it.each([
 
   expect(suggestKey(events)).toEqual(expectedKey);
 });
+
+it('suggests the same key however long the last note is held', () => {
+  const events = [60, 62, 64, 65, 67, 64, 72, 71].map((midi, index) =>
+    createEvent(12 * index, 12, midi),
+  );
+
+  expect(suggestKey([...events, createEvent(96, 96, 69)])).toEqual({
+    concertKey: 0,
+    mode: 'major',
+  });
+});

@@ -118,6 +118,12 @@ it("names a sharp player's sharpest note by the player's own tuning", () => {
   ]);
 });
 
+it('names scattered intonation by the A4 setting', () => {
+  expect(listMidis(synthesizePassage([60.3, 61.7, 64.35, 66.68]))).toEqual([
+    60, 62, 64, 67,
+  ]);
+});
+
 it('hears a note that peaks at -55 dBFS', () => {
   expect(listMidis(synthesizeNote(65, { amplitude: 0.0018 }))).toEqual([65]);
 });

@@ -23,10 +23,12 @@ const RELEASE_DB = 10;
 /** Slower than a room fades, and faster than a diminuendo. */
 const PEAK_DECAY_DB_PER_MS = 0.015;
 /** The rise in level that tells a quiet note from the reverberation of a loud one. */
-const MIN_QUIET_ATTACK_DB = 18;
+const MIN_QUIET_ATTACK_DB = 6;
+/** The same for the pitch of a recent note, whose reverberation swells by itself. */
+const MIN_QUIET_REPEAT_DB = 18;
 /** A single reflection repeats the attack too, but within this time. */
 const MAX_REFLECTION_DELAY_MS = 400;
-const MAX_REFLECTED_NOTE_COUNT = 4;
+const ECHO_SOURCE_NOTE_COUNT = 4;
 
 export type TrackedNote = {
   /** Mean of the note's stable pitches, as fractional concert MIDI. */
@@ -82,14 +84,17 @@ export class NoteTracker {
   }
 
   private isEcho(stablePitch: StablePitch, attack: Attack): boolean {
-    const isReflected = (note: TrackedNote): boolean =>
-      isSamePitch(note, stablePitch) &&
-      attack.onsetMs - note.startMs < MAX_REFLECTION_DELAY_MS;
-    return (
-      stablePitch.levelDb < this.peakDb - RELEASE_DB &&
-      (attack.riseDb < MIN_QUIET_ATTACK_DB ||
-        this.notes.slice(-MAX_REFLECTED_NOTE_COUNT).some(isReflected))
-    );
+    if (stablePitch.levelDb >= this.peakDb - RELEASE_DB) {
+      return false;
+    }
+    const sourceNote = this.notes
+      .slice(-ECHO_SOURCE_NOTE_COUNT)
+      .filter(note => isSamePitch(note, stablePitch))
+      .pop();
+    return sourceNote
+      ? attack.riseDb < MIN_QUIET_REPEAT_DB ||
+          attack.onsetMs - sourceNote.startMs < MAX_REFLECTION_DELAY_MS
+      : attack.riseDb < MIN_QUIET_ATTACK_DB;
   }
 
   private addStablePitch(stablePitch: StablePitch, attack: Attack): void {

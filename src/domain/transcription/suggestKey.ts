@@ -1,4 +1,5 @@
 import type { MusicEvent } from '@/domain/music/events';
+import { TICKS_PER_QUARTER } from '@/domain/music/ticks';
 import type { MusicKey } from '@/domain/theory/keys';
 import { getPitchClass, SEMITONES_PER_OCTAVE } from '@/domain/theory/pitch';
 import { KEY_MODES, type KeyMode } from '@/types/song';
@@ -14,6 +15,8 @@ const KEY_PROFILES: Record<KeyMode, number[]> = {
 };
 
 const MIN_PITCH_CLASS_COUNT = 3;
+/** Keeps one held note from outweighing a whole phrase. */
+const MAX_WEIGHT_TICKS = TICKS_PER_QUARTER;
 
 /** Zero mean and unit length, so that a dot product ranks as a correlation does. */
 const standardizeProfile = (profile: number[]): number[] => {
@@ -28,7 +31,10 @@ export const suggestKey = (events: readonly MusicEvent[]): MusicKey | null => {
   const ticksByPitchClass = new Array<number>(SEMITONES_PER_OCTAVE).fill(0);
   for (const { concertMidi, durationTicks } of events) {
     if (concertMidi !== null) {
-      ticksByPitchClass[getPitchClass(concertMidi)] += durationTicks;
+      ticksByPitchClass[getPitchClass(concertMidi)] += Math.min(
+        durationTicks,
+        MAX_WEIGHT_TICKS,
+      );
     }
   }
   if (ticksByPitchClass.filter(Boolean).length < MIN_PITCH_CLASS_COUNT) {

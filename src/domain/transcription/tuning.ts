@@ -3,6 +3,9 @@ import { clamp } from '@/utils/clamp';
 import type { TrackedNote } from './NoteTracker';
 import { MAX_CONCERT_MIDI, MIN_CONCERT_MIDI } from './pitchDetector';
 
+/** Mean resultant length at a scatter of about 16 cents. Looser intonation has no meaningful mean. */
+const MIN_TUNING_CONSISTENCY = 0.6;
+
 export type DetectedNote = {
   concertMidi: number;
   startMs: number;
@@ -17,7 +20,9 @@ const estimateTuningOffset = (notes: readonly TrackedNote[]): number => {
     sineSum += Math.sin(2 * Math.PI * midi);
     cosineSum += Math.cos(2 * Math.PI * midi);
   }
-  return Math.atan2(sineSum, cosineSum) / (2 * Math.PI);
+  const isConsistent =
+    Math.hypot(sineSum, cosineSum) >= MIN_TUNING_CONSISTENCY * notes.length;
+  return isConsistent ? Math.atan2(sineSum, cosineSum) / (2 * Math.PI) : 0;
 };
 
 export const roundToPlayableMidi = (midi: number): number =>

@@ -6,8 +6,8 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '@/components/AppButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { useAnnouncement } from './hooks/useAnnouncement';
 import type { TakeEndReason } from './hooks/useTakeRecorder';
 import { MessageView } from './MessageView';
 

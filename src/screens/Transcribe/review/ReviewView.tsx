@@ -16,6 +16,7 @@ import {
   type TakeSetup,
 } from '@/domain/transcription/take';
 import { useAccess } from '@/hooks/useAccess';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePlayingEventIndex } from '@/hooks/usePlayingEventIndex';
@@ -26,7 +27,6 @@ import type { SongContent } from '@/types/song';
 import { EndNotice } from './EndNotice';
 import { SaveSheet, type SongDetails } from './SaveSheet';
 import { formatDuration } from '../formatDuration';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Take } from '../hooks/useTakeRecorder';
 import { useTakeReview } from '../hooks/useTakeReview';
 import { KeyRow } from '../KeyRow';
