@@ -27,6 +27,7 @@ export default defineConfig({
       fullyParallel: true,
       dependencies: ['e2e'],
     },
+    { name: 'timing', testMatch: 'timeActions.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts', fullyParallel: true },
   ],
   webServer: {
