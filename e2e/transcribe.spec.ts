@@ -40,11 +40,10 @@ test.afterAll(() => rmSync(wavPath));
 
 test('audio input becomes a saved song that plays', async ({ page }) => {
   const getButton = name => page.getByRole('button', { name }).last();
-  const getCurrentNote = name => page.getByLabel(`Current note ${name},`);
   await openScene(page, { query: 'tier=pro', open: openTranscribe }, 'en');
 
   await getButton('Start recording').tap();
-  await getCurrentNote('B4').waitFor({ timeout: 30_000 });
+  await page.getByLabel('Current note B4').first().waitFor({ timeout: 30_000 });
   await getButton('Stop and review').tap();
   await getButton('Sounds like D major').tap();
 
@@ -63,5 +62,7 @@ test('audio input becomes a saved song that plays', async ({ page }) => {
   await getButton(/^Morning call,/).tap();
   await getButton(/^Play$/).tap();
 
-  await expect(getCurrentNote('B4').first()).toBeVisible();
+  // Only a pass that plays to its end is scored.
+  await expect(page.getByText('No valves were pressed')).toBeVisible();
+  await expect(page.getByLabel('B4, valves 2, missed').first()).toBeAttached();
 });
