@@ -26,13 +26,17 @@ jest.mock('uuid', () => ({ v4: () => 'id' }));
 
 const SIZE_LIMIT_BYTES = 100;
 
+const NON_ASCII_TEXT = 'Étude 100% F♯ 練習 🎺';
+
+const encodeBase64 = content => Buffer.from(content).toString('base64');
+
 const readUri = (uri = 'content://mail/1', sizeBytes = null) =>
   createFiles().readTextFile({ uri, sizeBytes }, SIZE_LIMIT_BYTES);
 
 beforeEach(() => {
   jest.clearAllMocks();
   RNFS.stat.mockResolvedValue({ size: 2 });
-  RNFS.readFile.mockResolvedValue('{}');
+  RNFS.readFile.mockResolvedValue(encodeBase64('{}'));
   RNFS.unlink.mockRejectedValue({ code: 'ENOENT' });
 });
 
@@ -95,8 +99,14 @@ describe('readTextFile', () => {
     expect(RNFS.readFile).not.toHaveBeenCalled();
   });
 
-  it('reports an error of the UTF-8 decoder as notUtf8', async () => {
-    RNFS.readFile.mockRejectedValue(new Error('Invalid continuation byte'));
+  it('decodes UTF-8', async () => {
+    RNFS.readFile.mockResolvedValue(encodeBase64(NON_ASCII_TEXT));
+
+    expect(await readUri()).toEqual({ status: 'read', text: NON_ASCII_TEXT });
+  });
+
+  it('reports invalid bytes as notUtf8', async () => {
+    RNFS.readFile.mockResolvedValue(encodeBase64([0x7b, 0xe9, 0x7d]));
 
     expect(await readUri()).toEqual({ status: 'notUtf8' });
   });
@@ -117,6 +127,16 @@ describe('shareJsonFile', () => {
       type: 'application/json',
       failOnCancel: false,
     });
+  });
+
+  it('writes UTF-8', async () => {
+    await createFiles().shareJsonFile('a.json', NON_ASCII_TEXT);
+
+    expect(RNFS.writeFile).toHaveBeenCalledWith(
+      '/cache/transfers/id/a.json',
+      encodeBase64(NON_ASCII_TEXT),
+      'base64',
+    );
   });
 
   it('removes shared files only at launch', async () => {

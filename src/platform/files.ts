@@ -11,6 +11,9 @@ import { v4 as createUuid } from 'uuid';
 
 import type { FileHandle, FileReadResult, Files } from '@/types/files';
 
+declare const atob: (base64: string) => string;
+declare const btoa: (binaryText: string) => string;
+
 const FILE_URI_PREFIX = 'file://';
 const CONTENT_URI_PREFIX = 'content://';
 
@@ -29,6 +32,15 @@ const getSourcePath = (uri: string): string =>
   uri.startsWith(FILE_URI_PREFIX)
     ? decodeURIComponent(uri.slice(FILE_URI_PREFIX.length))
     : uri;
+
+// The `utf8` encoding of react-native-fs converts in JavaScript, which blocks
+// Hermes for seconds on a large backup. These built-ins run natively.
+const encodeUtf8Base64 = (text: string): string =>
+  btoa(unescape(encodeURIComponent(text)));
+
+/** Throws unless the bytes are valid UTF-8. */
+const decodeUtf8Base64 = (base64: string): string =>
+  decodeURIComponent(escape(atob(base64)));
 
 const pickFile = async (): Promise<FileHandle | null> => {
   try {
@@ -53,13 +65,10 @@ const readLocalFile = async (
   if ((await RNFS.stat(path)).size >= sizeLimitBytes) {
     return { status: 'tooLarge' };
   }
+  const base64 = await RNFS.readFile(path, 'base64');
   try {
-    return { status: 'read', text: await RNFS.readFile(path, 'utf8') };
-  } catch (error) {
-    // Native I/O errors carry a code; those of the JavaScript UTF-8 decoder do not.
-    if (isErrorWithCode(error)) {
-      throw error;
-    }
+    return { status: 'read', text: decodeUtf8Base64(base64) };
+  } catch {
     return { status: 'notUtf8' };
   }
 };
@@ -100,7 +109,7 @@ export const createFiles = (): Files => {
 
     async shareJsonFile(fileName, text) {
       const path = `${await createTransferDirectory()}/${fileName}`;
-      await RNFS.writeFile(path, text, 'utf8');
+      await RNFS.writeFile(path, encodeUtf8Base64(text), 'base64');
       await Share.open({
         url: FILE_URI_PREFIX + encodeURI(path),
         type: 'application/json',

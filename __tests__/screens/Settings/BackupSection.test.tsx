@@ -60,6 +60,19 @@ it('says so when the file cannot be shared', async () => {
   expect(screen.getByText("Couldn't make a backup")).toBeOnTheScreen();
 });
 
+it('shows the progress of a backup until the file is shared', async () => {
+  const services = createFakeServices();
+  await createDevice(services.storage).saveAttempts(buildAttempts(3));
+  services.files.shareJsonFile = () => new Promise(() => undefined);
+  await showSettings(services);
+
+  await press(/^Back up/);
+
+  expect(
+    screen.getByRole('progressbar', { name: 'Back up' }),
+  ).toHaveAccessibilityValue({ now: 100 });
+});
+
 describe('a valid backup', () => {
   let services;
   beforeEach(async () => {

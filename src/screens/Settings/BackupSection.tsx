@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 
 import { AppIcon } from '@/components/AppIcon';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -13,6 +14,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { createLocalizedMoment } from '@/i18n/momentLocales';
 import { BACKUP_SIZE_LIMIT_MB } from '@/services/backup/backupFile';
+import { SPACING } from '@/theme/theme';
 
 import { useBackupActions } from './useBackupActions';
 
@@ -32,21 +34,30 @@ export const BackupSection = (): ReactNode => {
       <SectionLabel title={t('sectionTitle')} />
       <RowGroup>
         {rows.map(({ operation, icon, onPress }) => (
-          <Row
-            key={operation}
-            title={t(`${operation}.title`)}
-            subtitle={t(`${operation}.hint`, { size: BACKUP_SIZE_LIMIT_MB })}
-            trailing={
-              activeOperation === operation ? (
-                <ActivityIndicator color={colors.accentText} />
-              ) : (
-                <AppIcon icon={icon} color="accentText" />
-              )
-            }
-            aria-busy={activeOperation === operation}
-            disabled={activeOperation !== null}
-            onPress={onPress}
-          />
+          <View key={operation}>
+            <Row
+              title={t(`${operation}.title`)}
+              subtitle={t(`${operation}.hint`, { size: BACKUP_SIZE_LIMIT_MB })}
+              trailing={
+                activeOperation === operation ? (
+                  <ActivityIndicator color={colors.accentText} />
+                ) : (
+                  <AppIcon icon={icon} color="accentText" />
+                )
+              }
+              aria-busy={activeOperation === operation}
+              disabled={activeOperation !== null}
+              onPress={onPress}
+            />
+            {activeOperation === operation && (
+              <View style={styles.progress}>
+                <ProgressBar
+                  fraction={actions.progressFraction}
+                  label={t(`${operation}.title`)}
+                />
+              </View>
+            )}
+          </View>
         ))}
       </RowGroup>
       {openedBackup && (
@@ -69,3 +80,12 @@ export const BackupSection = (): ReactNode => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  progress: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    bottom: SPACING.xs,
+  },
+});

@@ -11,6 +11,7 @@ import {
   type BackupProblem,
 } from '@/services/backup/backupFile';
 import { mergeBackup, readBackup } from '@/services/backup/backupRepository';
+import { createProgressReader } from '@/services/storage/readRecords';
 import { useServices } from '@/store/ServicesContext';
 import { useStorage } from '@/store/StorageContext';
 import { useShowToast } from '@/store/ToastContext';
@@ -20,6 +21,8 @@ type BackupOperation = 'backUp' | 'open' | 'restore';
 
 type BackupActions = {
   activeOperation: BackupOperation | null;
+  /** Of making or opening a backup, from 0 to 1. */
+  progressFraction: number;
   /** A valid file that waits for the user's confirmation. */
   openedBackup: Backup | null;
   shareBackup: () => void;
@@ -35,6 +38,7 @@ export const useBackupActions = (): BackupActions => {
   const showToast = useShowToast();
   const [activeOperation, setActiveOperation] =
     useState<BackupOperation | null>(null);
+  const [progressFraction, setProgressFraction] = useState(0);
   const [openedBackup, setOpenedBackup] = useState<Backup | null>(null);
 
   const showFailure = (operation: BackupOperation, detail: string): void =>
@@ -45,6 +49,7 @@ export const useBackupActions = (): BackupActions => {
     task: () => Promise<void>,
   ): void => {
     setActiveOperation(operation);
+    setProgressFraction(0);
     task()
       .catch(() => showFailure(operation, t(`${operation}.failedDetail`)))
       .finally(() => setActiveOperation(null));
@@ -52,8 +57,15 @@ export const useBackupActions = (): BackupActions => {
 
   const shareBackup = async (): Promise<void> => {
     const now = clock.getDate();
-    const result = await serializeBackup(
-      await recordStore.runTransaction(reader => readBackup(reader, now)),
+    // Reading and checking take about equally long.
+    const backup = await recordStore.runTransaction(async transaction => {
+      const reader = await createProgressReader(transaction, fraction =>
+        setProgressFraction(fraction / 2),
+      );
+      return readBackup(reader, now);
+    });
+    const result = await serializeBackup(backup, fraction =>
+      setProgressFraction((1 + fraction) / 2),
     );
     if ('problem' in result) {
       const cause = result.problem === 'tooLarge' ? 'tooLarge' : 'damaged';
@@ -85,7 +97,7 @@ export const useBackupActions = (): BackupActions => {
       showRefusal(read.status);
       return;
     }
-    const result = await parseBackup(read.text);
+    const result = await parseBackup(read.text, setProgressFraction);
     if ('problem' in result) {
       showRefusal(result.problem);
       return;
@@ -114,6 +126,7 @@ export const useBackupActions = (): BackupActions => {
 
   return {
     activeOperation,
+    progressFraction,
     openedBackup,
     shareBackup: () => startOperation('backUp', shareBackup),
     openBackup: () => startOperation('open', openBackup),

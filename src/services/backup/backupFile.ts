@@ -27,7 +27,7 @@ export const BACKUP_SIZE_LIMIT_BYTES = BACKUP_SIZE_LIMIT_MB * 1024 * 1024;
 const BACKUP_KIND = 'trivalve-backup';
 const BACKUP_FORMAT_VERSION = 1;
 
-/** Items that are validated between two yields to the UI. */
+/** Items that are processed between two yields to the UI. */
 const ATTEMPT_CHUNK_SIZE = 500;
 const SONG_CHUNK_SIZE = 5;
 
@@ -110,6 +110,7 @@ const parseInChunks = async <Item>(
   itemSchema: v.GenericSchema<unknown, Item>,
   values: unknown[],
   chunkSize: number,
+  onProgress?: (fraction: number) => void,
 ): Promise<Item[] | null> => {
   const items: Item[] = [];
   for (const chunk of splitIntoChunks(values, chunkSize)) {
@@ -119,6 +120,7 @@ const parseInChunks = async <Item>(
       return null;
     }
     items.push(...result.output);
+    onProgress?.(items.length / values.length);
   }
   return items;
 };
@@ -144,8 +146,14 @@ const parseContent = async ({
     : null;
 };
 
-/** One invalid value refuses the whole file. */
-export const parseBackup = async (text: string): Promise<BackupParseResult> => {
+/**
+ * One invalid value refuses the whole file. `onProgress` receives the fraction
+ * of the attempts that are validated.
+ */
+export const parseBackup = async (
+  text: string,
+  onProgress?: (fraction: number) => void,
+): Promise<BackupParseResult> => {
   const json = v.safeParse(jsonSchema, text);
   if (!json.success) {
     return { problem: 'notJson' };
@@ -172,6 +180,7 @@ export const parseBackup = async (text: string): Promise<BackupParseResult> => {
     attemptRowSchema,
     history.attempts,
     ATTEMPT_CHUNK_SIZE,
+    onProgress,
   );
   const detachedEntries = await parseInChunks(
     activityEntrySchema,
@@ -190,24 +199,37 @@ export const parseBackup = async (text: string): Promise<BackupParseResult> => {
   };
 };
 
-/** Returns the problem instead of the text of a file that Restore would refuse. */
+const convertToRows = async (attempts: Attempt[]): Promise<unknown[][]> => {
+  const rows: unknown[][] = [];
+  for (const chunk of splitIntoChunks(attempts, ATTEMPT_CHUNK_SIZE)) {
+    rows.push(
+      ...chunk.map(attempt => ATTEMPT_COLUMNS.map(column => attempt[column])),
+    );
+    await yieldToUi();
+  }
+  return rows;
+};
+
+/**
+ * Returns the problem instead of the text of a file that Restore would refuse.
+ * `onProgress` follows that check.
+ */
 export const serializeBackup = async (
   backup: Backup,
+  onProgress?: (fraction: number) => void,
 ): Promise<{ text: string } | { problem: BackupProblem }> => {
+  const attemptRows = await convertToRows(backup.history.attempts);
   const text = JSON.stringify({
     kind: BACKUP_KIND,
     formatVersion: BACKUP_FORMAT_VERSION,
     ...backup,
-    history: {
-      ...backup.history,
-      attempts: backup.history.attempts.map(attempt =>
-        ATTEMPT_COLUMNS.map(column => attempt[column]),
-      ),
-    },
+    history: { ...backup.history, attempts: attemptRows },
   });
+  await yieldToUi();
   if (countUtf8Bytes(text) >= BACKUP_SIZE_LIMIT_BYTES) {
     return { problem: 'tooLarge' };
   }
-  const result = await parseBackup(text);
+  await yieldToUi();
+  const result = await parseBackup(text, onProgress);
   return 'problem' in result ? result : { text };
 };

@@ -24,3 +24,21 @@ export const readRecordsByPrefix = async <Value>(
   }
   return records;
 };
+
+/** A reader that reports the fraction of all stored keys that `readMany` has read. */
+export const createProgressReader = async (
+  reader: RecordReader,
+  onProgress: (fraction: number) => void,
+): Promise<RecordReader> => {
+  const keyCount = (await reader.listKeys('')).length;
+  let readCount = 0;
+  return {
+    ...reader,
+    readMany: async (format, keys) => {
+      const results = await reader.readMany(format, keys);
+      readCount += keys.length;
+      onProgress(readCount < keyCount ? readCount / keyCount : 1);
+      return results;
+    },
+  };
+};
