@@ -34,8 +34,7 @@ type EntitlementManagerOptions = {
   billing: Billing;
   connectivity: Connectivity;
   cachedEntitlement: Entitlement;
-  /** Takes a getter, so that a retried save stores the current entitlement. */
-  saveEntitlement: (getEntitlement: () => Entitlement) => void;
+  saveEntitlement: (entitlement: Entitlement) => void;
 };
 
 /** Orders the store's answers, so that an older one never replaces a newer one. */
@@ -66,7 +65,7 @@ export const createEntitlementManager = ({
     if (sequenceNumber > appliedSequenceNumber) {
       appliedSequenceNumber = sequenceNumber;
       updateState({ entitlement });
-      saveEntitlement(() => state.entitlement);
+      saveEntitlement(entitlement);
     }
   };
 

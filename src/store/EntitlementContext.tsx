@@ -39,11 +39,13 @@ const LoadedEntitlementProvider = ({
       billing,
       connectivity,
       cachedEntitlement,
-      saveEntitlement: getEntitlement =>
-        runSave(() =>
-          recordStore.runTransaction(transaction =>
-            writeEntitlement(transaction, getEntitlement()),
-          ),
+      saveEntitlement: entitlement =>
+        runSave(
+          () =>
+            recordStore.runTransaction(transaction =>
+              writeEntitlement(transaction, entitlement),
+            ),
+          'entitlement',
         ),
     }),
   );

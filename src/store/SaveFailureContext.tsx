@@ -11,8 +11,14 @@ import { useRequiredContext } from './useRequiredContext';
 
 type SaveOperation = () => Promise<unknown>;
 
-/** Runs `save`. A rejection shows the save-failure banner, which can run it again. */
-type RunSave = (save: SaveOperation) => Promise<void>;
+/**
+ * Runs `save`. A rejection shows the save-failure banner, which can run it again.
+ * Saves that each write the whole of one value share a `valueKey`, so that a
+ * later one supersedes an earlier one that failed.
+ */
+type RunSave = (save: SaveOperation, valueKey?: string) => Promise<void>;
+
+type FailedSave = { save: SaveOperation; valueKey: string | undefined };
 
 type SaveFailures = {
   hasFailedSaves: boolean;
@@ -22,16 +28,31 @@ type SaveFailures = {
 const RunSaveContext = createContext<RunSave | null>(null);
 const SaveFailuresContext = createContext<SaveFailures | null>(null);
 
+/** Returns `saves` itself when none is removed, so that nothing re-renders. */
+const removeSuperseded = (
+  saves: FailedSave[],
+  valueKey: string | undefined,
+): FailedSave[] => {
+  const remainingSaves = saves.filter(
+    save => valueKey === undefined || save.valueKey !== valueKey,
+  );
+  return remainingSaves.length < saves.length ? remainingSaves : saves;
+};
+
 export const SaveFailureProvider = ({
   children,
 }: PropsWithChildren): ReactNode => {
-  const [failedSaves, setFailedSaves] = useState<SaveOperation[]>([]);
+  const [failedSaves, setFailedSaves] = useState<FailedSave[]>([]);
 
-  const runSave = useCallback<RunSave>(async save => {
+  const runSave = useCallback<RunSave>(async (save, valueKey) => {
     try {
       await save();
+      setFailedSaves(saves => removeSuperseded(saves, valueKey));
     } catch {
-      setFailedSaves(saves => [...saves, save]);
+      setFailedSaves(saves => [
+        ...removeSuperseded(saves, valueKey),
+        { save, valueKey },
+      ]);
     }
   }, []);
 
@@ -42,7 +63,7 @@ export const SaveFailureProvider = ({
         setFailedSaves(saves =>
           saves.filter(save => !failedSaves.includes(save)),
         );
-        failedSaves.forEach(runSave);
+        failedSaves.forEach(({ save, valueKey }) => runSave(save, valueKey));
       },
     }),
     [failedSaves, runSave],

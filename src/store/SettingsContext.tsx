@@ -1,7 +1,7 @@
 import {
   createContext,
   useCallback,
-  useEffect,
+  useLayoutEffect,
   useMemo,
   useRef,
   type PropsWithChildren,
@@ -32,9 +32,10 @@ export const SettingsProvider = ({
   const { recordStore } = useStorage();
   const runSave = useRetryableSave();
   const [settings, setSettings] = useStoredState(readSettings);
-  // A retried save must store the current settings, not those of the failed call.
+  // Includes changes that are not rendered yet. A passive effect could run after
+  // the next change and revert it.
   const latestSettings = useRef(settings);
-  useEffect(() => {
+  useLayoutEffect(() => {
     latestSettings.current = settings;
   }, [settings]);
 
@@ -45,12 +46,14 @@ export const SettingsProvider = ({
         ...changes,
       };
       setSettings(latestSettings.current);
-      runSave(() =>
-        recordStore.runTransaction(
-          transaction =>
-            latestSettings.current &&
-            writeSettings(transaction, latestSettings.current),
-        ),
+      runSave(
+        () =>
+          recordStore.runTransaction(
+            transaction =>
+              latestSettings.current &&
+              writeSettings(transaction, latestSettings.current),
+          ),
+        'settings',
       );
     },
     [recordStore, runSave, setSettings],

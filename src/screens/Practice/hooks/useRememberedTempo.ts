@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 
 import { readSongTempo, writeSongTempo } from '@/services/songTempoRepository';
 import type { RecordStore } from '@/services/storage/recordStore';
@@ -20,15 +20,14 @@ export const useRememberedTempo = (songId: string): RememberedTempo => {
       [songId],
     ),
   );
-  // A retried save must store the current tempo, not that of the failed call.
-  const latestTempoBpm = useRef(0);
 
   const rememberTempo = (tempoBpm: number): void => {
-    latestTempoBpm.current = tempoBpm;
-    runSave(() =>
-      recordStore.runTransaction(transaction =>
-        writeSongTempo(transaction, songId, latestTempoBpm.current),
-      ),
+    runSave(
+      () =>
+        recordStore.runTransaction(transaction =>
+          writeSongTempo(transaction, songId, tempoBpm),
+        ),
+      `tempo/${songId}`,
     );
   };
 
