@@ -26,6 +26,7 @@ export const AppText = ({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[
         TEXT_STYLES[variant],

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { RADII, SPACING, TEXT_STYLES, TOUCH_TARGET_SIZE } from '@/theme/theme';
 
@@ -14,6 +15,7 @@ export const LabeledInput = ({
   ...inputProps
 }: LabeledInputProps): ReactNode => {
   const { colors, isDark } = useAppTheme();
+  useAnnouncement(error ?? null);
   return (
     <View style={styles.field}>
       <AppText variant="secondaryStrong" color="textMuted" aria-hidden>

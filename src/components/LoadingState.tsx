@@ -10,6 +10,7 @@ export const LoadingState = (): ReactNode => {
   const { colors } = useAppTheme();
   return (
     <ActivityIndicator
+      accessible
       aria-label={t('loading')}
       size="large"
       color={colors.accentText}

@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStyles } from '@/hooks/useStyles';
 import { useSaveFailures } from '@/store/SaveFailureContext';
 import { useToastHost, type Toast } from '@/store/ToastContext';
@@ -47,10 +48,7 @@ const ToastView = ({ message, detail, isError }: Toast): ReactNode => {
 const SaveFailureBanner = ({ onRetry }: { onRetry: () => void }): ReactNode => {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(t('saveFailed')),
-    [t],
-  );
+  useAnnouncement(t('saveFailed'));
   return (
     <View role="alert" style={styles.notice}>
       <AppText variant="secondaryStrong" color="onToast" style={styles.texts}>

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -27,6 +27,12 @@ import { NoticeHost } from './NoticeHost';
 
 const FADE_DURATION_MS = 150;
 
+/**
+ * With less height, as above the keyboard in landscape, a header and a fixed
+ * footer would leave no room for the focused input.
+ */
+const COMPACT_BELOW_HEIGHT = 260;
+
 type SheetProps = PropsWithChildren<{
   /** Called by the backdrop, the Android back button and VoiceOver's escape gesture. */
   onClose: () => void;
@@ -36,6 +42,35 @@ type SheetProps = PropsWithChildren<{
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
 }>;
+
+const SheetHeader = ({
+  title,
+  onClose,
+}: Pick<SheetProps, 'title' | 'onClose'>): ReactNode => {
+  const { t } = useTranslation();
+  const styles = useStyles(buildStyles);
+  if (!title) {
+    return <View style={styles.handle} />;
+  }
+  return (
+    <View style={styles.header}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={3}
+        style={styles.fill}
+      >
+        {title}
+      </AppText>
+      <IconButton
+        icon={X}
+        variant="plain"
+        label={t('close')}
+        onPress={onClose}
+      />
+    </View>
+  );
+};
 
 /** A modal bottom sheet, open for as long as it is mounted. */
 export const Sheet = ({
@@ -48,12 +83,13 @@ export const Sheet = ({
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  const [isCompact, setIsCompact] = useState(false);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
@@ -65,55 +101,46 @@ export const Sheet = ({
           <Pressable
             role="button"
             aria-label={t('close')}
-            aria-hidden={Boolean(title)}
+            aria-hidden={Boolean(title) && !isCompact}
             onPress={onClose}
             style={styles.backdrop}
           />
-          <KeyboardAvoidingView
-            behavior="padding"
-            style={[
-              styles.frame,
-              {
-                paddingTop: insets.top + SPACING.xl,
-                paddingLeft: insets.left,
-                paddingRight: insets.right,
-              },
-            ]}
-          >
+          <KeyboardAvoidingView behavior="padding" style={styles.frame}>
             <View
+              testID="sheet-frame"
+              onLayout={({ nativeEvent }) =>
+                setIsCompact(nativeEvent.layout.height < COMPACT_BELOW_HEIGHT)
+              }
               style={[
-                styles.sheet,
-                { paddingBottom: insets.bottom + SPACING.lg },
+                styles.frame,
+                {
+                  paddingTop: insets.top + (isCompact ? 0 : SPACING.xl),
+                  paddingLeft: insets.left,
+                  paddingRight: insets.right,
+                },
               ]}
             >
-              {background}
-              {title ? (
-                <View style={styles.header}>
-                  <AppText
-                    role="heading"
-                    variant="heading"
-                    numberOfLines={3}
-                    style={styles.fill}
-                  >
-                    {title}
-                  </AppText>
-                  <IconButton
-                    icon={X}
-                    variant="plain"
-                    label={t('close')}
-                    onPress={onClose}
-                  />
-                </View>
-              ) : (
-                <View style={styles.handle} />
-              )}
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
+              <View
+                style={[
+                  styles.sheet,
+                  isCompact
+                    ? styles.compactSheet
+                    : { paddingBottom: insets.bottom + SPACING.lg },
+                ]}
               >
-                {children}
-              </ScrollView>
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
+                {background}
+                {!isCompact && <SheetHeader title={title} onClose={onClose} />}
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                  {isCompact && footer}
+                </ScrollView>
+                {footer && !isCompact ? (
+                  <View style={styles.footer}>{footer}</View>
+                ) : null}
+              </View>
             </View>
           </KeyboardAvoidingView>
         </Animated.View>
@@ -136,19 +163,20 @@ const buildStyles = ({ colors }: AppTheme) =>
     },
     frame: {
       flex: 1,
-      alignItems: 'center',
       justifyContent: 'flex-end',
       pointerEvents: 'box-none',
     },
     sheet: {
       width: '100%',
       maxWidth: MAX_CONTENT_WIDTH,
+      alignSelf: 'center',
       flexShrink: 1,
       overflow: 'hidden',
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,
       backgroundColor: colors.background,
     },
+    compactSheet: { paddingVertical: SPACING.md },
     header: {
       flexDirection: 'row',
       alignItems: 'center',

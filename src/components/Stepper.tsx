@@ -41,6 +41,7 @@ export const Stepper = ({
         icon={Minus}
         variant="plain"
         label={t('decrease', { label })}
+        valueText={valueText}
         disabled={!canDecrease}
         onPress={() => onStep(-1)}
       />
@@ -68,6 +69,7 @@ export const Stepper = ({
         icon={Plus}
         variant="plain"
         label={t('increase', { label })}
+        valueText={valueText}
         disabled={!canIncrease}
         onPress={() => onStep(1)}
       />

@@ -2,7 +2,10 @@ import { useMemo } from 'react';
 import type moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
-import { createLocalizedMoment } from '@/i18n/momentLocales';
+import {
+  createLocalizedMoment,
+  PARTIAL_DATE_PATTERNS,
+} from '@/i18n/momentLocales';
 import { useHistory } from '@/store/HistoryContext';
 
 import { useLanguage } from './useLanguage';
@@ -37,13 +40,9 @@ export const useDateLabels = (): DateLabels => {
   return useMemo(() => {
     const parse = (date: DateText): moment.Moment =>
       createLocalizedMoment(date, language);
-    // moment has no localized pattern that leaves out the year or the day.
-    const formatParts = (
-      date: DateText,
-      options: Intl.DateTimeFormatOptions,
-    ): string => parse(date).toDate().toLocaleDateString(language, options);
+    const patterns = PARTIAL_DATE_PATTERNS[language];
     const formatMonthDay = (date: DateText): string =>
-      formatParts(date, { month: 'short', day: 'numeric' });
+      parse(date).format(patterns.monthDay);
     const isWithinAYear = (date: DateText): boolean =>
       parse(date).add(1, 'year').isAfter(today, 'day');
 
@@ -64,7 +63,7 @@ export const useDateLabels = (): DateLabels => {
       formatAxisDay: date =>
         isWithinAYear(date)
           ? formatDay(date)
-          : formatParts(date, { month: 'short', year: 'numeric' }),
+          : parse(date).format(patterns.shortMonthYear),
       formatMonthDay,
       formatDayRange: (first, last) =>
         parse(first).isSame(last, 'day')
@@ -77,8 +76,7 @@ export const useDateLabels = (): DateLabels => {
         }),
       formatWeekday: date => parse(date).format('ddd'),
       formatMonth: date => parse(date).format('MMM'),
-      formatMonthAndYear: date =>
-        formatParts(date, { month: 'long', year: 'numeric' }),
+      formatMonthAndYear: date => parse(date).format(patterns.monthYear),
     };
   }, [language, t, today]);
 };

@@ -43,3 +43,50 @@ export const createLocalizedMoment = (
 /** 0 is Sunday. */
 export const getFirstWeekday = (language: Language): number =>
   moment.localeData(MOMENT_LOCALES[language]).firstDayOfWeek();
+
+type PartialDatePatterns = {
+  monthDay: string;
+  shortMonthYear: string;
+  monthYear: string;
+};
+
+const DAY_FIRST_PATTERNS: PartialDatePatterns = {
+  monthDay: 'D MMM',
+  shortMonthYear: 'MMM YYYY',
+  monthYear: 'MMMM YYYY',
+};
+const ORDINAL_DAY_PATTERNS = { ...DAY_FIRST_PATTERNS, monthDay: 'D. MMM' };
+const HAN_PATTERNS: PartialDatePatterns = {
+  monthDay: 'M月D日',
+  shortMonthYear: 'YYYY年M月',
+  monthYear: 'YYYY年M月',
+};
+
+/**
+ * moment has no localized pattern that leaves out the year or the day. On
+ * Hermes, `toLocaleDateString` builds a native formatter for every call, and
+ * its output depends on the phone.
+ */
+export const PARTIAL_DATE_PATTERNS: Record<Language, PartialDatePatterns> = {
+  en: { ...DAY_FIRST_PATTERNS, monthDay: 'MMM D' },
+  es: { ...DAY_FIRST_PATTERNS, monthYear: 'MMMM [de] YYYY' },
+  fr: DAY_FIRST_PATTERNS,
+  de: ORDINAL_DAY_PATTERNS,
+  pt: {
+    monthDay: 'D [de] MMM',
+    shortMonthYear: 'MMM [de] YYYY',
+    monthYear: 'MMMM [de] YYYY',
+  },
+  it: DAY_FIRST_PATTERNS,
+  ja: HAN_PATTERNS,
+  ko: {
+    monthDay: 'M월 D일',
+    shortMonthYear: 'YYYY년 M월',
+    monthYear: 'YYYY년 M월',
+  },
+  nl: DAY_FIRST_PATTERNS,
+  pl: DAY_FIRST_PATTERNS,
+  sv: DAY_FIRST_PATTERNS,
+  nb: ORDINAL_DAY_PATTERNS,
+  zh: HAN_PATTERNS,
+};

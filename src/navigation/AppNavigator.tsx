@@ -46,7 +46,12 @@ export const AppNavigator = (): ReactNode => {
           <Stack.Screen name="SongEditor" component={SongEditorScreen} />
           <Stack.Screen name="Transcribe" component={TranscribeScreen} />
         </Stack.Group>
-        <Stack.Screen name="SongStats" component={SongStatsScreen} />
+        {/* From iOS 26 a drag anywhere goes back, including one along the chart. */}
+        <Stack.Screen
+          name="SongStats"
+          component={SongStatsScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen
           name="Paywall"
           component={PaywallScreen}

@@ -74,46 +74,57 @@ export const FONT_FAMILIES = {
   bold: 'Inter-Bold',
 } as const;
 
+/**
+ * Inter has no Japanese, Korean or Chinese glyphs, and `fontWeight` selects the
+ * weight of the fallback font. At 700 Android loads `<family>_bold.ttf`, which
+ * android/app/build.gradle provides.
+ */
+export const FONTS = {
+  regular: { fontFamily: FONT_FAMILIES.regular, fontWeight: '400' },
+  semibold: { fontFamily: FONT_FAMILIES.semibold, fontWeight: '600' },
+  bold: { fontFamily: FONT_FAMILIES.bold, fontWeight: '700' },
+} as const;
+
 export const TEXT_STYLES = {
   display: {
-    fontFamily: FONT_FAMILIES.bold,
+    ...FONTS.bold,
     fontSize: 40,
     lineHeight: 48,
     letterSpacing: -1,
   },
   title: {
-    fontFamily: FONT_FAMILIES.bold,
+    ...FONTS.bold,
     fontSize: 30,
     lineHeight: 36,
     letterSpacing: -0.6,
   },
   metric: {
-    fontFamily: FONT_FAMILIES.bold,
+    ...FONTS.bold,
     fontSize: 24,
     lineHeight: 30,
     letterSpacing: -0.4,
   },
   heading: {
-    fontFamily: FONT_FAMILIES.semibold,
+    ...FONTS.semibold,
     fontSize: 19,
     lineHeight: 24,
     letterSpacing: -0.3,
   },
-  body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },
-  strong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16, lineHeight: 22 },
+  body: { ...FONTS.regular, fontSize: 16, lineHeight: 22 },
+  strong: { ...FONTS.semibold, fontSize: 16, lineHeight: 22 },
   secondary: {
-    fontFamily: FONT_FAMILIES.regular,
+    ...FONTS.regular,
     fontSize: 13,
     lineHeight: 18,
   },
   secondaryStrong: {
-    fontFamily: FONT_FAMILIES.semibold,
+    ...FONTS.semibold,
     fontSize: 13,
     lineHeight: 18,
   },
-  small: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, lineHeight: 14 },
+  small: { ...FONTS.semibold, fontSize: 11, lineHeight: 14 },
   sectionLabel: {
-    fontFamily: FONT_FAMILIES.semibold,
+    ...FONTS.semibold,
     fontSize: 11,
     lineHeight: 14,
     letterSpacing: 1,

@@ -78,6 +78,24 @@ it('applies the dark appearance at once', async () => {
   });
 });
 
+it('applies a language at once', async () => {
+  await openSettings();
+
+  await press(/^Language/);
+  await press('Français', 'radio');
+
+  expect(screen.getByText('Métronome')).toBeOnTheScreen();
+});
+
+it('keeps the note names when the language changes', async () => {
+  await openSettings();
+
+  await press(/^Language/);
+  await press('Français', 'radio');
+
+  expect(screen.getByText('Trompette en B♭')).toBeOnTheScreen();
+});
+
 it('stores a change whose write failed when the player retries', async () => {
   const services = await openSettings();
   services.storage.remainingWriteCount = 0;
@@ -87,6 +105,28 @@ it('stores a change whose write failed when the player retries', async () => {
   await press('Retry');
 
   expect((await readStoredSettings(services)).buttonSize).toBe('large');
+});
+
+it('hides the save-failure banner once a later change is stored', async () => {
+  const services = await openSettings();
+  services.storage.remainingWriteCount = 0;
+  await press('Large', 'radio');
+  services.storage.remainingWriteCount = Infinity;
+
+  await press('Metronome', 'switch');
+
+  expect(screen.queryByText(/^Couldn't save/)).not.toBeOnTheScreen();
+  expect((await readStoredSettings(services)).buttonSize).toBe('large');
+});
+
+it('gives a screen reader the tuning on its buttons', async () => {
+  await openSettings();
+
+  await press('Increase Tuning (A4)');
+
+  expect(
+    screen.getByRole('button', { name: 'Increase Tuning (A4)' }),
+  ).toHaveAccessibilityValue({ text: '441 Hz' });
 });
 
 it('shows a font license from About', async () => {

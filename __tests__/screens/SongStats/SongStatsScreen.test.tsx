@@ -41,7 +41,7 @@ describe('with two attempts', () => {
     'Average: 78%',
     'Attempts: 2',
     'Clean runs: 1',
-    'Top clean BPM: 95',
+    'Fastest clean run: 95 BPM',
   ])('shows "%s"', label => {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
@@ -98,4 +98,14 @@ it('opens the Paywall from the stats of a locked song', async () => {
   await press('Unlock this song');
 
   expect(screen.getByText('Every scale, every key')).toBeOnTheScreen();
+});
+
+it('labels a day once on the chart axis', async () => {
+  await showStats(buildAttempts(5));
+
+  await touchChart(0.5);
+
+  expect(
+    screen.getAllByText('Today', { includeHiddenElements: true }),
+  ).toHaveLength(1);
 });

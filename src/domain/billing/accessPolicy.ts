@@ -25,3 +25,9 @@ export const canPlayLibrary = (
   tier: Tier,
   library: Pick<Library, 'id'>,
 ): boolean => library.id === FREE_LIBRARY_ID || canUseFeature(tier, 'playSong');
+
+/** The drill of the weakest changes holds only played notes, so it is as free as any played song. */
+export const canPlayWeakestDrill = (
+  tier: Tier,
+  hasPlayedFreeSong: boolean,
+): boolean => hasPlayedFreeSong || canUseFeature(tier, 'playSong');

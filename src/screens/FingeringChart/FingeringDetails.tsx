@@ -11,6 +11,7 @@ import { getNoteAccuracyPct } from '@/domain/progress/noteAccuracy';
 import { formatValveDigits, getFingering } from '@/domain/theory/fingerings';
 import { spellWrittenMidi } from '@/domain/theory/spelling';
 import { useFormatPercent } from '@/hooks/useFormatPercent';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
 import { useHistory } from '@/store/HistoryContext';
 import { useSettings } from '@/store/SettingsContext';
@@ -27,6 +28,8 @@ export const FingeringDetails = ({
 }: FingeringDetailsProps): ReactNode => {
   const { t } = useTranslation('settings');
   const { formatPitch } = useMusicLabels();
+  // Beside the chart, an alternate's row has no room for its dots.
+  const isLandscape = useIsLandscape();
   const formatPercent = useFormatPercent();
   const { settings, updateSettings } = useSettings();
   const accuracyPct = getNoteAccuracyPct(
@@ -57,7 +60,12 @@ export const FingeringDetails = ({
             ? t('chart.notPlayed')
             : t('chart.accuracy', { percent: formatPercent(accuracyPct) })
         }
-        leading={<ValveDots valveMask={valves} size={DOT_SIZE} />}
+        leading={
+          <ValveDots
+            valveMask={valves}
+            size={isLandscape ? undefined : DOT_SIZE}
+          />
+        }
         trailing={
           <IconButton
             icon={Volume2}
@@ -71,7 +79,9 @@ export const FingeringDetails = ({
         <SwitchRow
           key={valveMask}
           title={t('chart.alternate', { valves: formatValveDigits(valveMask) })}
-          leading={<ValveDots valveMask={valveMask} size={DOT_SIZE} />}
+          leading={
+            !isLandscape && <ValveDots valveMask={valveMask} size={DOT_SIZE} />
+          }
           checked={settings.selectedAlternates[writtenMidi] === valveMask}
           onChange={isEnabled => setAlternate(valveMask, isEnabled)}
         />

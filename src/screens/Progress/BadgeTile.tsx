@@ -14,7 +14,7 @@ import {
   type BadgeMetrics,
 } from '@/domain/progress/badges';
 import { useDateLabels } from '@/hooks/useDateLabels';
-import { FONT_FAMILIES, SPACING } from '@/theme/theme';
+import { FONTS, SPACING } from '@/theme/theme';
 
 type BadgeTileProps = {
   badgeId: BadgeId;
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexGrow: 1,
     paddingHorizontal: SPACING.xs,
-    fontFamily: FONT_FAMILIES.regular,
+    ...FONTS.regular,
   },
   status: {
     alignSelf: 'stretch',

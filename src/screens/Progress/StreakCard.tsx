@@ -27,7 +27,7 @@ export const StreakCard = (): ReactNode => {
         })}
         style={styles.current}
       >
-        <AppText variant="metric">{currentDays} </AppText>
+        <AppText variant="metric">{currentDays}</AppText>
         <AppText variant="secondary" color="textMuted">
           {t(hasStreak ? 'streak.current' : 'streak.start')}
         </AppText>

@@ -16,6 +16,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionLabel } from '@/components/SectionLabel';
 import { ValveDots } from '@/components/ValveDots';
+import { canPlayWeakestDrill } from '@/domain/billing/accessPolicy';
 import { buildTransitionDrill } from '@/domain/drills/buildTransitionDrill';
 import {
   listWeakestTransitions,
@@ -79,11 +80,13 @@ const ChangeRow = ({ transition }: ChangeRowProps): ReactNode => {
 export const WeakestChanges = (): ReactNode => {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
-  const { canUse, runWithAccess } = useAccess();
+  const { tier, runWithAccess } = useAccess();
   const { noteAccuracy, getSongStats } = useHistory();
   const transitions = listWeakestTransitions(noteAccuracy, LISTED_CHANGE_COUNT);
-  // The drill holds only notes that were played, so it is as free as the songs that were.
-  const isDrillFree = FREE_SONG_IDS.some(songId => getSongStats(songId));
+  const canDrill = canPlayWeakestDrill(
+    tier,
+    FREE_SONG_IDS.some(songId => getSongStats(songId)),
+  );
 
   const openDrill = (): void =>
     navigation.navigate('Drill', {
@@ -114,9 +117,9 @@ export const WeakestChanges = (): ReactNode => {
           </RowGroup>
           <AppButton
             label={t('weakest.drill')}
-            icon={isDrillFree || canUse('playSong') ? Target : Lock}
+            icon={canDrill ? Target : Lock}
             onPress={() =>
-              isDrillFree ? openDrill() : runWithAccess('playSong', openDrill)
+              canDrill ? openDrill() : runWithAccess('playSong', openDrill)
             }
           />
         </>

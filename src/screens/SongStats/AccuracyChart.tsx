@@ -30,11 +30,17 @@ export const AccuracyChart = ({
   const describeTempoAndKey = useDescribeTempoAndKey(song);
   const series = useMemo(() => buildAttemptSeries(attempts), [attempts]);
   const lastIndex = series.length - 1;
-  const labelledIndexes = [0, Math.floor(lastIndex / 2), lastIndex];
   const groupSize = series[0].attempts.length;
 
-  const formatAxisLabel = (group: Attempt[]): string =>
-    dates.formatAxisDay(group[group.length - 1].startedAt);
+  // Keyed by text, so that a day is labelled once, at its last labelled point.
+  const indexByAxisLabel = new Map(
+    [0, Math.floor(lastIndex / 2), lastIndex].map(index => {
+      const group = series[index].attempts;
+      return [dates.formatAxisDay(group[group.length - 1].startedAt), index];
+    }),
+  );
+  const findAxisLabel = (index: number): string | undefined =>
+    [...indexByAxisLabel].find(([, labelIndex]) => labelIndex === index)?.[0];
 
   const describeDates = (group: Attempt[]): string =>
     group.length === 1
@@ -54,9 +60,7 @@ export const AccuracyChart = ({
         points={series.map((point, index) => ({
           value: point.averagePct,
           isClean: point.isClean,
-          axisLabel: labelledIndexes.includes(index)
-            ? formatAxisLabel(point.attempts)
-            : undefined,
+          axisLabel: findAxisLabel(index),
         }))}
         axisMaximum={100}
         summary={t('stats.chartSummary', {

@@ -14,7 +14,7 @@ const MIN_TILE_WIDTH = 100;
 type MetricTilesProps = { stats: SongStats };
 
 export const MetricTiles = ({ stats }: MetricTilesProps): ReactNode => {
-  const { t } = useTranslation('progress');
+  const { t } = useTranslation(['progress', 'common']);
   const formatPercent = useFormatPercent();
   const { fontScale } = useWindowDimensions();
   const tiles = [
@@ -24,7 +24,10 @@ export const MetricTiles = ({ stats }: MetricTilesProps): ReactNode => {
     { label: t('stats.cleanRuns'), value: stats.cleanRunCount },
     {
       label: t('stats.fastestClean'),
-      value: stats.fastestCleanTempoBpm ?? '–',
+      value:
+        stats.fastestCleanTempoBpm === null
+          ? '–'
+          : t('common:bpm', { value: stats.fastestCleanTempoBpm }),
     },
   ];
   return (
@@ -34,7 +37,7 @@ export const MetricTiles = ({ stats }: MetricTilesProps): ReactNode => {
           key={label}
           accessible
           aria-label={t('metricLabel', { label, value })}
-          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+          style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
         >
           <AppText variant="metric">{value}</AppText>
           <AppText variant="secondary" color="textMuted">
