@@ -16,8 +16,8 @@ type Viewport = Pick<
 
 /** The staff's share of the Practice screen at 360×640 and 640×360. */
 export const SMALL_VIEWPORTS: readonly Viewport[] = [
-  { widthDp: 334, heightDp: 462, visibleLineCount: 4 },
-  { widthDp: 614, heightDp: 242, visibleLineCount: 2 },
+  { widthDp: 334, heightDp: 476, visibleLineCount: 4 },
+  { widthDp: 614, heightDp: 250, visibleLineCount: 2 },
 ];
 
 /** Rounding error, in staff spaces. */

@@ -188,6 +188,14 @@ describe('presses', () => {
     ).toHaveLength(0);
   });
 
+  it('keeps touches off its lines during play, since they unmount', async () => {
+    await renderStaff({ isPlaying: true });
+
+    expect(screen.getByTestId('staff')).toHaveStyle({
+      pointerEvents: 'box-only',
+    });
+  });
+
   it('reports the pitch of a press on the empty staff, in the key', async () => {
     const onPressPosition = jest.fn();
     await renderStaff({
@@ -243,8 +251,8 @@ describe('scrolling', () => {
     expect(listVisiblePitches()).toBe('G4 A4 B4 C5');
   });
 
-  it('turns back from the focused event', async () => {
-    await renderStaff({ music: LONG_MUSIC, focusedEventIndex: 44 });
+  it('turns back from the highlighted event', async () => {
+    await renderStaff({ music: LONG_MUSIC, highlightedEventIndex: 44 });
 
     await press('Previous page');
 

@@ -1,6 +1,7 @@
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler, StatusBar } from 'react-native';
 import { act, screen } from '@testing-library/react-native';
 
+import { pressRow } from '../../support/library';
 import {
   advanceTo,
   getFirstNoteMs,
@@ -48,6 +49,18 @@ describe('live feedback', () => {
       'E4, valves 12, missed',
     ]);
     expect(queryCurrentNoteLabel()).toBe('Current note F4, valves 1');
+  });
+
+  it('scrolls along a note that is tied across whole lines', async () => {
+    const tiedMusic = buildEvenMusic([62, 64], 48);
+    const services = await openImportedMusic(tiedMusic, {
+      windowSize: LANDSCAPE,
+    });
+    await press('Play');
+
+    await advanceTo(getFirstNoteMs(services, 120) + 47.5 * 500);
+
+    expect(listNoteLabels()).toContain('E4, valves 12');
   });
 
   it('shows the running score and the notes in a row', async () => {
@@ -174,6 +187,40 @@ describe('an unfinished pass', () => {
   });
 });
 
+describe('Stop', () => {
+  it('does not leave the song when tapped twice', async () => {
+    await openImportedMusic();
+    await press('Play');
+
+    await press('Stop');
+    await press('Back');
+
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  it("does not close a loop's result when tapped twice", async () => {
+    const services = await openImportedMusic();
+    await press('Loop', 'switch');
+    await playToResult(services);
+
+    await press('Stop');
+    await press('Close');
+
+    expect(screen.getByText('Clean run')).toBeOnTheScreen();
+  });
+
+  it('lets Back leave the song after a pause', async () => {
+    await openImportedMusic();
+    await press('Play');
+    await press('Stop');
+    await advanceTime(500);
+
+    await press('Back');
+
+    expect(screen.queryByRole('button', { name: 'Play' })).toBeNull();
+  });
+});
+
 it('says so when the sound cannot be played', async () => {
   const services = await openImportedMusic();
   services.audioOutput.failsLoads = true;
@@ -204,6 +251,25 @@ it('sounds a tapped note and shows its valves', async () => {
 
   expect(screen.getByText('Valves 1 and 3')).toBeOnTheScreen();
   expect(services.audioOutput.startedPlayers).toHaveLength(1);
+});
+
+describe('the status bar', () => {
+  const isStatusBarHidden = () =>
+    screen.UNSAFE_getAllByType(StatusBar).some(({ props }) => props.hidden);
+
+  it('gives its height to the staff in landscape', async () => {
+    await openImportedMusic(undefined, { windowSize: LANDSCAPE });
+
+    expect(isStatusBarHidden()).toBe(true);
+  });
+
+  it('returns on the next screen', async () => {
+    await openImportedMusic(undefined, { windowSize: LANDSCAPE });
+
+    await press('Song stats');
+
+    expect(isStatusBarHidden()).toBe(false);
+  });
 });
 
 describe('tempo and key', () => {
@@ -244,6 +310,31 @@ describe('tempo and key', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       text,
     );
+  });
+});
+
+describe('a song that cannot be read', () => {
+  const openUnreadableSong = async () => {
+    const services = await openImportedMusic();
+    await press('Back');
+    services.storage.failsReads = true;
+    await pressRow('Run');
+    return services;
+  };
+
+  it('says so', async () => {
+    await openUnreadableSong();
+
+    expect(screen.getByText("Couldn't open this song")).toBeOnTheScreen();
+  });
+
+  it('opens after a retry', async () => {
+    const services = await openUnreadableSong();
+    services.storage.failsReads = false;
+
+    await press('Try again');
+
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
 });
 

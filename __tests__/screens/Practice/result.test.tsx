@@ -36,6 +36,15 @@ describe('the mistake review', () => {
     ).toBeOnTheScreen();
   });
 
+  it('calls a late change to an open note a late release', async () => {
+    const services = await openImportedMusic(buildEvenMusic([62, 67, 64, 65]));
+    const eighthFingerings = ['13', '13', '13', '0', '12', '12', '1', '1'];
+
+    await playToResult(services, eighthFingerings, { noteMs: 250 });
+
+    expect(screen.getByLabelText(/^G4 · Released late/)).toBeOnTheScreen();
+  });
+
   it('shows further missed notes on request', async () => {
     const services = await openImportedMusic();
     await playToResult(services, repeatItems(['2'], 4));

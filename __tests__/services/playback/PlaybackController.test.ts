@@ -80,7 +80,7 @@ describe('synchronization', () => {
       positionDelayMs: fc.integer({ min: 0, max: 6 }),
       driftPpm: fc.integer({ min: -300, max: 300 }),
     });
-    const checkLastPass = async input => {
+    const expectLastPassInSync = async input => {
       const playbackRate = 1 + input.driftPpm / 1e6;
       const timeline = buildClickTimeline(input.timeSig, input.tempoBpm);
       const { audioOutput, controller, getState } = await startPlayback(
@@ -103,7 +103,7 @@ describe('synchronization', () => {
       ).toBeLessThan(5);
     };
 
-    await fc.assert(fc.asyncProperty(inputs, checkLastPass), {
+    await fc.assert(fc.asyncProperty(inputs, expectLastPassInSync), {
       seed: 1,
       numRuns: 5,
     });

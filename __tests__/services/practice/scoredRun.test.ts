@@ -244,7 +244,7 @@ describe('for any performance', () => {
   const listResults = score => score.notes.map(note => note.correct);
 
   it('gives the same result when events are delivered 300 ms late', () => {
-    const checkResult = changes => {
+    const expectSameResult = changes => {
       const run = startRun();
       run.scheduleChanges(changes, { deliveryDelayMs: 300 });
 
@@ -255,11 +255,13 @@ describe('for any performance', () => {
       ]);
     };
 
-    fc.assert(fc.property(changesArbitrary, checkResult), { seed: 20270110 });
+    fc.assert(fc.property(changesArbitrary, expectSameResult), {
+      seed: 20270110,
+    });
   });
 
   it('gives the same result when the audio starts 450 ms late', async () => {
-    const checkResult = async changes => {
+    const expectSameResult = async changes => {
       const audioOutput = new FakeAudioOutput();
       audioOutput.startDelayMs = 450;
       const onStateChange = jest.fn();
@@ -289,7 +291,7 @@ describe('for any performance', () => {
       ]);
     };
 
-    await fc.assert(fc.asyncProperty(changesArbitrary, checkResult), {
+    await fc.assert(fc.asyncProperty(changesArbitrary, expectSameResult), {
       seed: 20270110,
       numRuns: 15,
     });

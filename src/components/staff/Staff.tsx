@@ -39,7 +39,11 @@ export const Staff = (props: StaffProps): ReactNode => {
   const { firstRow, lineCount, visibleLineCount } = scroll;
 
   return (
-    <View testID="staff" style={styles.viewport} onLayout={onLayout}>
+    <View
+      testID="staff"
+      style={[styles.viewport, isPlaying && styles.playing]}
+      onLayout={onLayout}
+    >
       {listMountedRows(scroll, isPlaying).map(row => {
         const lineIndex = row % lineCount;
         const position = row - firstRow;
@@ -89,5 +93,7 @@ export const Staff = (props: StaffProps): ReactNode => {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  // Android sends every finger to the view under the first, which must stay mounted.
+  playing: { pointerEvents: 'box-only' },
   row: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

@@ -40,9 +40,9 @@ export type StaffProps = Pick<
   playheadTick?: SharedValue<number>;
   /** 0 to 1. When given, a meter is drawn under the highlighted event. */
   creditFraction?: SharedValue<number>;
-  /** The event to keep in view. Defaults to `highlightedEventIndex`. */
-  focusedEventIndex?: number | null;
-  /** Scrolls ahead of the focused event, hides the page buttons and ignores touches. */
+  /** The position to keep in view. Defaults to the start of the highlighted event. */
+  focusedTick?: number | null;
+  /** Scrolls ahead of the focused position, hides the page buttons and ignores touches. */
   isPlaying?: boolean;
   /** While playing, the first line follows the last. */
   isLooping?: boolean;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { StaffLayout } from '@/domain/notation/layoutTypes';
 import {
   clampFirstRow,
+  findTickLineIndex,
   followPlayedLine,
   revealLine,
   type ScrollRange,
@@ -24,16 +25,18 @@ type ScrollState = {
 
 const findFocusedLineIndex = (
   layout: StaffLayout,
-  eventIndex: number | null,
-  showsCursor = false,
+  { focusedTick = null, highlightedEventIndex = null, showsCursor }: StaffProps,
 ): number | undefined => {
-  if (eventIndex !== null) {
-    return layout.eventLineIndexes[eventIndex];
+  if (focusedTick !== null) {
+    return findTickLineIndex(layout.lines, focusedTick);
+  }
+  if (highlightedEventIndex !== null) {
+    return layout.eventLineIndexes[highlightedEventIndex];
   }
   return showsCursor ? layout.cursor.lineIndex : undefined;
 };
 
-/** Follows the focused event; while stopped, page turns hold until the focus moves. */
+/** Follows the focused position; while stopped, page turns hold until the focus moves. */
 export const useStaffScroll = (
   layout: StaffLayout,
   props: StaffProps,
@@ -47,11 +50,9 @@ export const useStaffScroll = (
     isCyclic: isPlaying && isLooping && lineCount > visibleLineCount,
   };
 
-  const eventIndex =
-    props.focusedEventIndex ?? props.highlightedEventIndex ?? null;
-  const lineIndex = findFocusedLineIndex(layout, eventIndex, props.showsCursor);
+  const lineIndex = findFocusedLineIndex(layout, props);
   const focusKey = [
-    eventIndex,
+    props.highlightedEventIndex,
     lineIndex,
     layout.eventLineIndexes.length,
     lineCount,
@@ -67,7 +68,7 @@ export const useStaffScroll = (
   let { firstRow } = state;
   if (state.focusKey !== focusKey || state.isPlaying !== isPlaying) {
     if (isPlaying) {
-      // Without a focused event, as in the count-in, the first line is next.
+      // Without a focus, as before the count-in, the first line is next.
       firstRow = followPlayedLine(
         state.isPlaying ? firstRow : 0,
         lineIndex ?? 0,

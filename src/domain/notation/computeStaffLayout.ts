@@ -17,6 +17,7 @@ import {
   type StaffScale,
 } from './metrics';
 import { measureColumn } from './noteGeometry';
+import { findTickLineIndex } from './scrolling';
 import { engraveHeader } from './signatures';
 import {
   estimateLineBounds,
@@ -69,14 +70,14 @@ const engraveAtFittingScale = (
   }
 };
 
-/** The credit meter is left out: it may reach into the next row rather than cost a line. */
+/** The credit meter and the padding under it are left out: they may reach into the next row rather than cost a line. */
 const getMinRowHeightDp = (
   lines: readonly EngravedLine[],
   scale: StaffScale,
 ): number =>
   lines.reduce(
     (heightDp, { top, labelBottom }) =>
-      Math.max(heightDp, getRowHeightDp({ top, bottom: labelBottom }, scale)),
+      Math.max(heightDp, ROW_PADDING_DP + (labelBottom - top) * scale.spaceDp),
     0,
   );
 
@@ -128,9 +129,7 @@ const locateCursor = (
   }
   const isAtEnd = columnIndex === columns.length;
   const { startTick } = columns[isAtEnd ? columnIndex - 1 : columnIndex];
-  const lineIndex = lines.findIndex(
-    ({ playheadTicks }) => startTick < playheadTicks[playheadTicks.length - 1],
-  );
+  const lineIndex = findTickLineIndex(lines, startTick);
   const { playheadTicks, playheadXs } = lines[lineIndex];
   const x = isAtEnd
     ? playheadXs[playheadXs.length - 1] - HEAD_HALF_WIDTH

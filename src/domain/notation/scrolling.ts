@@ -1,5 +1,7 @@
 import { clamp } from '@/utils/clamp';
 
+import type { EngravedLine } from './layoutTypes';
+
 /**
  * A row is a position in the scrolled sequence of lines. While a loop plays,
  * rows continue past the last line, and row `r` shows line `r % lineCount`.
@@ -41,4 +43,13 @@ export const revealLine = (
   clampFirstRow(
     clamp(firstRow, lineIndex - range.visibleLineCount + 1, lineIndex),
     range,
+  );
+
+/** `tick` must lie within the music. */
+export const findTickLineIndex = (
+  lines: readonly EngravedLine[],
+  tick: number,
+): number =>
+  lines.findIndex(
+    ({ playheadTicks }) => tick < playheadTicks[playheadTicks.length - 1],
   );

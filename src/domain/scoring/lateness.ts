@@ -1,4 +1,5 @@
 import type { ScoringTarget, ValveChange } from '@/types/scoring';
+import { getMedian } from '@/utils/median';
 
 import { findNextChangeIndex } from './valveChanges';
 import { MAX_LATENCY_OFFSET_MS } from '../limits';
@@ -47,9 +48,11 @@ export const detectUniformDelayMs = (
   const pressTargets = listTargetsNeedingPress(targets);
   const delaysMs = pressTargets
     .map(target => findPressDelayMs(target, changes))
-    .filter(delayMs => delayMs !== null)
-    .sort((first, second) => first - second);
-  const medianDelayMs = delaysMs[Math.floor(delaysMs.length / 2)];
+    .filter(delayMs => delayMs !== null);
+  if (delaysMs.length === 0) {
+    return null;
+  }
+  const medianDelayMs = getMedian(delaysMs);
   const delayedPressCount = delaysMs.filter(
     delayMs => Math.abs(delayMs - medianDelayMs) <= DELAY_TOLERANCE_MS,
   ).length;

@@ -16,7 +16,7 @@ export const listScoringTargets = (
     acceptedValveMasks: getAcceptedValveMasks(writtenMidi, selectedAlternates),
   }));
 
-const checkNoInput = (
+const isUnplayed = (
   targets: readonly ScoringTarget[],
   changes: readonly ValveChange[],
 ): boolean =>
@@ -37,7 +37,7 @@ export const scoreAttempt = (
   selectedAlternates: SelectedAlternates = {},
 ): AttemptScore => {
   const targets = listScoringTargets(timeline, selectedAlternates);
-  const isNoInput = checkNoInput(targets, changes);
+  const isNoInput = isUnplayed(targets, changes);
   const notes = targets.map(target =>
     isNoInput ? { credit: 0, correct: false } : scoreNote(target, changes),
   );

@@ -26,6 +26,7 @@ import { SingleLineText } from './controls/SingleLineText';
 import {
   joinPhrases,
   useFormatEventName,
+  useFormatMistakeKind,
   useFormatMistakeValves,
 } from './hooks/usePracticeLabels';
 
@@ -47,6 +48,7 @@ export const NoteCard = ({
   const styles = useStyles(buildStyles);
   const { formatValves } = useMusicLabels();
   const formatEventName = useFormatEventName(passage);
+  const formatMistakeKind = useFormatMistakeKind();
   const formatMistakeValves = useFormatMistakeValves();
   const [valveMask] = getAcceptedValveMasks(
     passage.timeline.events[eventIndex].writtenMidi,
@@ -61,7 +63,7 @@ export const NoteCard = ({
         });
   const title = joinPhrases(
     formatEventName(eventIndex),
-    mistake ? t(`mistake.${mistake.kind}`) : null,
+    mistake ? formatMistakeKind(mistake) : null,
   );
   const detail = mistake ? formatMistakeValves(mistake) : valvesText;
 

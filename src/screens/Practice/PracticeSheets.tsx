@@ -40,6 +40,12 @@ export const PracticeSheets = ({
   const { setup, music, updateSetup } = controls;
 
   const closeSheet = (): void => session.setOpenSheet(null);
+  // The backdrop appears under the finger that pressed Stop.
+  const closeResult = (): void => {
+    if (!session.wasJustStopped()) {
+      closeSheet();
+    }
+  };
   const closeAndRun = (action: () => void): void => {
     closeSheet();
     runAfterSheetCloses(action);
@@ -79,7 +85,7 @@ export const PracticeSheets = ({
             onFinishDrill={() => closeAndRun(navigation.goBack)}
             onDrill={pass => openDrill({ music: buildMistakeDrill(pass) })}
             onCalibrate={openCalibration}
-            onClose={closeSheet}
+            onClose={closeResult}
           />
         )
       );

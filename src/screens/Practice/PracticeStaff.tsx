@@ -57,11 +57,6 @@ export const PracticeStaff = ({
   // A section's pickup lies in the measure before its range, so the count starts from the end.
   const firstMeasureNumber =
     lastMeasureIndex + 2 - passage.music.measures.length;
-  // The first event during the count-in, and the last one after a pass.
-  const playedEventIndex = Math.min(
-    progress.results.length,
-    passage.timeline.events.length - 1,
-  );
 
   return (
     <SwipeArea onHorizontalSwipe={changeTempo} onVerticalSwipe={changeKey}>
@@ -80,7 +75,7 @@ export const PracticeStaff = ({
             isActive ? progress.eventIndex : selectedEventIndex
           }
           highlightKind={isActive ? 'current' : 'selected'}
-          focusedEventIndex={isActive ? playedEventIndex : selectedEventIndex}
+          focusedTick={isActive ? progress.playedTick : null}
           marks={marks}
           isFingeringHidden={
             fingeringHints === 'always' ? undefined : isFingeringHidden

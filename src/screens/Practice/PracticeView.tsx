@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 
 import type { Passage } from '@/services/practice/completedPass';
 import type { PracticeSetup } from '@/services/practice/practiceSetup';
 import { useSettings } from '@/store/SettingsContext';
-import { SPACING } from '@/theme/theme';
 import type { Music } from '@/types/song';
 
 import type { BarProps } from './controls/barProps';
@@ -45,6 +44,7 @@ export const PracticeView = ({
   onTempoChange,
 }: PracticeViewProps): ReactNode => {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { settings, updateSettings } = useSettings();
   const [layout, handleLayout] = usePracticeLayout();
   const controls = usePracticeSetup(music, initialSetup, onTempoChange);
@@ -109,6 +109,7 @@ export const PracticeView = ({
 
   return (
     <>
+      {isFocused && layout.hidesStatusBar && <StatusBar hidden />}
       <ValveSurface
         layout={layout}
         valveLog={session.valveLog}
@@ -125,7 +126,12 @@ export const PracticeView = ({
           selectedEventIndex={selection?.eventIndex ?? null}
           onPressEvent={selectEvent}
         />
-        <View style={[styles.dock, { height: layout.dockHeight }]}>
+        <View
+          style={[
+            styles.dock,
+            { height: layout.dockHeight, marginTop: layout.gap },
+          ]}
+        >
           {isLandscape && <LandscapeControls {...barProps} />}
           {!isLandscape && !isActive && <PortraitControls {...barProps} />}
         </View>
@@ -142,5 +148,5 @@ export const PracticeView = ({
 };
 
 const styles = StyleSheet.create({
-  dock: { marginTop: SPACING.sm, pointerEvents: 'box-none' },
+  dock: { pointerEvents: 'box-none' },
 });

@@ -13,7 +13,7 @@ import type { ValveLog } from '@/services/practice/valveLog';
 import { useServices } from '@/store/ServicesContext';
 
 import type { PracticeLayout } from './practiceLayout';
-import { ValveRow } from './ValveRow';
+import { ValveButtons } from './ValveButtons';
 
 const SCREENSHOT_FINGER_COUNT = 3;
 
@@ -78,7 +78,7 @@ export const ValveSurface = ({
       <View style={[styles.content, { top, right, bottom, left }]}>
         {children}
       </View>
-      {showsValves && <ValveRow layout={layout} valveLog={valveLog} />}
+      {showsValves && <ValveButtons layout={layout} valveLog={valveLog} />}
     </View>
   );
 };

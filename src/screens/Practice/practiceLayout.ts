@@ -29,7 +29,11 @@ type PracticeLayoutInput = {
 export type PracticeLayout = {
   isLandscape: boolean;
   isShort: boolean;
+  /** The staff needs that height for its four or two lines. */
+  hidesStatusBar: boolean;
   padding: EdgeInsets;
+  /** Between the staff and the dock. */
+  gap: number;
   /** The strip under the staff that holds the controls and the valves. */
   dockHeight: number;
   /** The part of the dock that the controls use. */
@@ -51,14 +55,17 @@ export const computePracticeLayout = ({
   leftHanded,
 }: PracticeLayoutInput): PracticeLayout => {
   const isLandscape = width > height;
-  const isShort =
-    height < (isLandscape ? SHORT_LANDSCAPE_HEIGHT : SHORT_PORTRAIT_HEIGHT);
+  // The top inset is left out, since it changes with `hidesStatusBar`.
+  const isShort = isLandscape
+    ? height < SHORT_LANDSCAPE_HEIGHT
+    : height - insets.bottom < SHORT_PORTRAIT_HEIGHT;
   const orientation = isLandscape ? 'landscape' : 'portrait';
   const dockHeight = DOCK_HEIGHTS[isShort ? 'short' : orientation];
   const sideMargin = isShort ? SPACING.md : SPACING.lg;
+  const gap = isShort ? SPACING.xs : SPACING.sm;
   const padding = {
-    top: insets.top + SPACING.sm,
-    bottom: Math.max(insets.bottom, isShort ? SPACING.xs : SPACING.sm),
+    top: insets.top + gap,
+    bottom: Math.max(insets.bottom, gap),
     left: Math.max(insets.left, sideMargin),
     right: Math.max(insets.right, sideMargin),
   };
@@ -79,7 +86,9 @@ export const computePracticeLayout = ({
   return {
     isLandscape,
     isShort,
+    hidesStatusBar: isShort || isLandscape,
     padding,
+    gap,
     dockHeight,
     controlsWidth: isLandscape
       ? contentWidth - valvesWidth - SPACING.sm

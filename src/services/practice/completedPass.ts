@@ -41,7 +41,7 @@ export const buildAttempt = (
   durationSec: Math.round(passage.timeline.durationMs / 1000),
 });
 
-export const checkHasMissedNotes = ({ review }: CompletedPass): boolean =>
+export const hasMissedNotes = ({ review }: CompletedPass): boolean =>
   review.noteOutcomes.some(outcome => !outcome.correct);
 
 /** A drill of the missed notes, in the key and at the tempo of the pass. */

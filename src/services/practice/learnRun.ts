@@ -2,7 +2,7 @@ import { listScoringTargets } from '@/domain/scoring/scoreAttempt';
 import type { ScoringTarget } from '@/types/scoring';
 
 import {
-  checkIdle,
+  isIdle,
   IDLE_TIMEOUT_MS,
   INITIAL_PROGRESS,
   type RunEndReason,
@@ -19,7 +19,7 @@ type LearnRunOptions = RunOptions & {
 };
 
 /** True when no new press marks the start or the end of the event. */
-const checkNeedsFullValue = (
+const needsFullValue = (
   targets: readonly ScoringTarget[],
   eventIndex: number,
   heldValveMask: number,
@@ -63,7 +63,7 @@ export const startLearnRun = (options: LearnRunOptions): StopRun => {
     options.onEnd(reason);
   };
 
-  const checkValves = (): void => {
+  const waitForValves = (): void => {
     if (isSounding) {
       return;
     }
@@ -80,14 +80,14 @@ export const startLearnRun = (options: LearnRunOptions): StopRun => {
     reportProgress(false);
     onCreditRamp({ from: 0, to: 0, durationMs: 0 });
     hintTimer = setTimeout(() => reportProgress(true), HINT_DELAY_MS);
-    checkValves();
+    waitForValves();
   };
 
   const leaveEvent = (): void => {
     eventIndex = (eventIndex + 1) % targets.length;
     if (eventIndex === 0 && !options.isLooping) {
       endRun('completed');
-    } else if (checkIdle(options)) {
+    } else if (isIdle(options)) {
       endRun('idle');
     } else {
       enterEvent();
@@ -102,7 +102,7 @@ export const startLearnRun = (options: LearnRunOptions): StopRun => {
     if (event.concertMidi !== null) {
       options.playNote(event.concertMidi, durationMs);
     }
-    if (checkNeedsFullValue(targets, eventIndex, valveLog.getValveMask())) {
+    if (needsFullValue(targets, eventIndex, valveLog.getValveMask())) {
       onCreditRamp({ from: 0, to: 1, durationMs });
       scheduleStep(leaveEvent, durationMs);
     } else {
@@ -110,7 +110,7 @@ export const startLearnRun = (options: LearnRunOptions): StopRun => {
     }
   };
 
-  const unsubscribe = valveLog.subscribe(checkValves);
+  const unsubscribe = valveLog.subscribe(waitForValves);
   enterEvent();
   return stop;
 };

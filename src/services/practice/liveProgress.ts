@@ -1,5 +1,7 @@
+import { TICKS_PER_QUARTER } from '@/domain/music/ticks';
 import type { ScoringTarget } from '@/types/scoring';
 import type { Timeline } from '@/types/timeline';
+import { clamp } from '@/utils/clamp';
 
 import type { RunProgress } from './run';
 
@@ -14,7 +16,7 @@ export const MAX_DELIVERY_DELAY_MS = 300;
 export const updateLiveResults = (
   results: readonly boolean[],
   targets: readonly ScoringTarget[],
-  checkCorrect: (target: ScoringTarget) => boolean,
+  isCorrect: (target: ScoringTarget) => boolean,
   { timeMs, previousTimeMs }: { timeMs: number; previousTimeMs: number },
 ): readonly boolean[] => {
   let firstIndex = results.length;
@@ -28,7 +30,7 @@ export const updateLiveResults = (
   while (endIndex < targets.length && targets[endIndex].endMs <= timeMs) {
     endIndex += 1;
   }
-  const recentResults = targets.slice(firstIndex, endIndex).map(checkCorrect);
+  const recentResults = targets.slice(firstIndex, endIndex).map(isCorrect);
   return recentResults.every(
     (correct, offset) => correct === results[firstIndex + offset],
   )
@@ -47,12 +49,13 @@ export const countStreak = (
     : results.length - 1 - lastMissIndex;
 };
 
-export const checkSameProgress = (
+export const isSameProgress = (
   first: RunProgress,
   second: RunProgress,
 ): boolean =>
   first.countInNumber === second.countInNumber &&
   first.eventIndex === second.eventIndex &&
+  first.playedTick === second.playedTick &&
   first.results === second.results;
 
 export const getCountInNumber = (
@@ -65,4 +68,27 @@ export const getCountInNumber = (
   return timeMs < 0 && remainingCount < countInClicks.length
     ? remainingCount + 1
     : null;
+};
+
+/**
+ * The position at `timeMs` within an event, in whole quarter notes from its
+ * start, so that the staff follows a tie with few renders.
+ */
+export const getPlayedTick = (
+  { events, startTick, tickDurationMs }: Timeline,
+  eventIndex: number,
+  timeMs: number,
+): number => {
+  const { startMs, endMs } = events[eventIndex];
+  const durationTicks = Math.round((endMs - startMs) / tickDurationMs);
+  const elapsedTicks = clamp(
+    (timeMs - startMs) / tickDurationMs,
+    0,
+    durationTicks - 1,
+  );
+  return (
+    startTick +
+    Math.round(startMs / tickDurationMs) +
+    Math.floor(elapsedTicks / TICKS_PER_QUARTER) * TICKS_PER_QUARTER
+  );
 };

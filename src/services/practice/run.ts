@@ -12,6 +12,8 @@ export type RunProgress = {
   countInNumber: number | null;
   /** `null` before and after the notes of a pass. */
   eventIndex: number | null;
+  /** The position for the staff to follow, or `null` for the start of the event. */
+  playedTick: number | null;
   /** Whether each ended event of this pass was correct. Provisional. */
   results: readonly boolean[];
   /** Consecutive correct events, continued across loop passes. */
@@ -23,6 +25,7 @@ export type RunProgress = {
 export const INITIAL_PROGRESS: RunProgress = {
   countInNumber: null,
   eventIndex: null,
+  playedTick: null,
   results: [],
   streakCount: 0,
   isHintDue: false,
@@ -47,5 +50,5 @@ export type RunOptions = {
 
 export type StopRun = () => void;
 
-export const checkIdle = ({ clock, valveLog }: RunOptions): boolean =>
+export const isIdle = ({ clock, valveLog }: RunOptions): boolean =>
   clock.getMonotonicMs() - valveLog.getLastTouchMs() >= IDLE_TIMEOUT_MS;

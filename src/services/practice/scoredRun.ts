@@ -9,14 +9,15 @@ import { shiftValveChanges } from '@/domain/scoring/valveChanges';
 import type { PassReview, ScoringTarget } from '@/types/scoring';
 
 import {
-  checkSameProgress,
+  isSameProgress,
   countStreak,
   getCountInNumber,
+  getPlayedTick,
   MAX_DELIVERY_DELAY_MS,
   updateLiveResults,
 } from './liveProgress';
 import {
-  checkIdle,
+  isIdle,
   INITIAL_PROGRESS,
   type Ramp,
   type RunEndReason,
@@ -105,9 +106,12 @@ export const startScoredRun = (options: ScoredRunOptions): StopRun => {
       { timeMs, previousTimeMs },
     );
     const isSounding = timeMs >= 0 && results.length < targets.length;
+    // The first event during the count-in, and the last one after the pass.
+    const nearestEventIndex = Math.min(results.length, targets.length - 1);
     return {
       countInNumber: getCountInNumber(timeline, timeMs),
       eventIndex: isSounding ? results.length : null,
+      playedTick: getPlayedTick(timeline, nearestEventIndex, timeMs),
       results,
       streakCount: countStreak(results, carriedStreakCount),
       isHintDue: false,
@@ -155,7 +159,7 @@ export const startScoredRun = (options: ScoredRunOptions): StopRun => {
     const timeMs = getPassTimeMs(livePassIndex);
     const nextProgress = computeProgress(timeMs);
     previousTimeMs = timeMs;
-    if (!checkSameProgress(progress, nextProgress)) {
+    if (!isSameProgress(progress, nextProgress)) {
       progress = nextProgress;
       options.onProgress(progress);
       reportPlayhead(timeMs);
@@ -171,7 +175,7 @@ export const startScoredRun = (options: ScoredRunOptions): StopRun => {
       endRun('noInput');
     } else if (review && !options.isLooping) {
       endRun('completed');
-    } else if (options.isLooping && checkIdle(options)) {
+    } else if (options.isLooping && isIdle(options)) {
       endRun('idle');
     } else {
       const delayMs = Math.min(updateProgress(), MAX_UPDATE_INTERVAL_MS);

@@ -5,7 +5,12 @@ import { useSettings } from '@/store/SettingsContext';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/theme';
 
 import type { BarProps } from './barProps';
-import { PassProgress, RunningScore, StatusPill } from './LiveStatus';
+import {
+  LiveStatusArea,
+  PassProgress,
+  RunningScore,
+  StatusPill,
+} from './LiveStatus';
 import { SetupSteppers } from './SetupSteppers';
 import { TitleBlock } from './TitleBlock';
 import {
@@ -42,13 +47,17 @@ export const LandscapeControls = ({
     >
       <View style={styles.row}>
         <View style={styles.buttons}>
-          <BackButton />
+          <BackButton session={session} />
           <PlayButton session={session} />
           <LoopButton controls={controls} />
           {!isActive && <OptionsButton session={session} />}
         </View>
         <TitleBlock title={title} subtitle={subtitle} />
-        {isActive && <RunningScore session={session} controls={controls} />}
+        {isActive && (
+          <LiveStatusArea>
+            <RunningScore session={session} controls={controls} />
+          </LiveStatusArea>
+        )}
         {!isActive && isWide && onOpenStats && (
           <StatsButton onPress={onOpenStats} />
         )}
@@ -58,9 +67,9 @@ export const LandscapeControls = ({
           <View style={styles.progress}>
             <PassProgress session={session} controls={controls} />
           </View>
-          <View style={styles.status}>
+          <LiveStatusArea style={styles.status}>
             <StatusPill session={session} />
-          </View>
+          </LiveStatusArea>
         </View>
       ) : (
         <View style={styles.setupRow}>

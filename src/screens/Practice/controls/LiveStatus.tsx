@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +14,14 @@ import type { SetupControls } from '../hooks/usePracticeSetup';
 const MIN_SHOWN_STREAK_COUNT = 2;
 
 type LiveStatusProps = { session: PracticeSession; controls: SetupControls };
+
+/**
+ * Takes no touches. Its children unmount during play, and on Android a thumb
+ * that rested on one would then stop the events of every other finger.
+ */
+export const LiveStatusArea = ({ style, children }: ViewProps): ReactNode => (
+  <View style={[styles.area, style]}>{children}</View>
+);
 
 /** The count-in, then the score of the notes so far. */
 export const RunningScore = ({
@@ -90,3 +98,5 @@ export const PassProgress = ({
     />
   );
 };
+
+const styles = StyleSheet.create({ area: { pointerEvents: 'none' } });

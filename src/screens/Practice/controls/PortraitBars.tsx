@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/theme';
 
 import type { BarProps } from './barProps';
-import { PassProgress, RunningScore, StatusPill } from './LiveStatus';
+import {
+  LiveStatusArea,
+  PassProgress,
+  RunningScore,
+  StatusPill,
+} from './LiveStatus';
 import { SetupSteppers } from './SetupSteppers';
 import { TitleBlock } from './TitleBlock';
 import {
@@ -32,20 +37,22 @@ export const PortraitHeader = ({
       <View style={styles.header}>
         <PlayButton session={session} />
         <TitleBlock title={title} subtitle={subtitle} />
-        <StatusPill
-          session={session}
-          isCompact={layout.isShort || controls.setup.isLooping}
-        />
-        <RunningScore session={session} controls={controls} />
+        <LiveStatusArea style={styles.status}>
+          <StatusPill
+            session={session}
+            isCompact={layout.isShort || controls.setup.isLooping}
+          />
+          <RunningScore session={session} controls={controls} />
+        </LiveStatusArea>
       </View>
     ) : (
       <View style={styles.header}>
-        <BackButton />
+        <BackButton session={session} />
         {noteCard || <TitleBlock title={title} subtitle={subtitle} />}
         {!noteCard && onOpenStats && <StatsButton onPress={onOpenStats} />}
       </View>
     )}
-    <View style={styles.progress}>
+    <View style={[styles.progress, layout.isShort && styles.shortProgress]}>
       {session.isActive && (
         <PassProgress session={session} controls={controls} />
       )}
@@ -90,11 +97,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   progress: {
     height: SPACING.md,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
   },
+  shortProgress: { height: 6 },
   shortControls: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
   centered: { justifyContent: 'center' },
   steppers: { height: LABELLED_STEPPER_HEIGHT, marginTop: SPACING.xs },

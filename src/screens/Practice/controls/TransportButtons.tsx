@@ -14,7 +14,9 @@ import { GestureButton } from './GestureButton';
 import type { PracticeSession } from '../hooks/usePracticeSession';
 import type { SetupControls } from '../hooks/usePracticeSetup';
 
-type PlayButtonProps = { session: PracticeSession; size?: number };
+type SessionProps = { session: PracticeSession };
+
+type PlayButtonProps = SessionProps & { size?: number };
 
 export const PlayButton = ({ session, size }: PlayButtonProps): ReactNode => {
   const { t } = useTranslation();
@@ -49,11 +51,7 @@ export const LoopButton = ({
   );
 };
 
-export const OptionsButton = ({
-  session,
-}: {
-  session: PracticeSession;
-}): ReactNode => {
+export const OptionsButton = ({ session }: SessionProps): ReactNode => {
   const { t } = useTranslation('practice');
   return (
     <IconButton
@@ -75,14 +73,14 @@ export const StatsButton = ({
   );
 };
 
-export const BackButton = (): ReactNode => {
+/** In portrait it takes the position of Stop. */
+export const BackButton = ({ session }: SessionProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return (
-    <IconButton
-      icon={ChevronLeft}
-      label={t('back')}
-      onPress={() => navigation.goBack()}
-    />
-  );
+  const goBack = (): void => {
+    if (!session.wasJustStopped()) {
+      navigation.goBack();
+    }
+  };
+  return <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />;
 };

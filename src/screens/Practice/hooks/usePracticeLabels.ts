@@ -9,6 +9,12 @@ import type { Passage } from '@/services/practice/completedPass';
 import type { Mistake } from '@/types/scoring';
 import type { MeasureRange } from '@/types/song';
 
+const OPEN_MISTAKE_KEYS = {
+  wrong: 'wrong',
+  late: 'releasedLate',
+  releasedEarly: 'pressedEarly',
+} as const;
+
 /** Joins the independent phrases of one line, leaving out absent ones. */
 export const joinPhrases = (...phrases: (string | false | null)[]): string =>
   phrases.filter(Boolean).join(' · ');
@@ -33,6 +39,13 @@ export const useFormatEventName = ({
     const pitch = pitches[eventIndex];
     return pitch ? formatPitch(pitch) : t('note.rest');
   };
+};
+
+/** An open note or a rest begins with a release and ends with a press. */
+export const useFormatMistakeKind = (): ((mistake: Mistake) => string) => {
+  const { t } = useTranslation('practice');
+  return ({ kind, expectedValveMask }) =>
+    t(`mistake.${expectedValveMask === 0 ? OPEN_MISTAKE_KEYS[kind] : kind}`);
 };
 
 /** "Needs 1 and 3, held 1" */

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,8 @@ import type { SetupControls } from './usePracticeSetup';
 import { useRunFeedback, type RunFeedback } from './useRunFeedback';
 import { useScoredPlay, type PlayEndReason } from './useScoredPlay';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 type PracticeSheet = 'options' | 'result' | 'learnDone' | 'screenshotGesture';
 
 export type PracticeSession = RunFeedback & {
@@ -29,6 +31,8 @@ export type PracticeSession = RunFeedback & {
   setOpenSheet: (sheet: PracticeSheet | null) => void;
   play: () => void;
   stop: () => void;
+  /** Whether a press now would be the second half of a double tap on Stop. */
+  wasJustStopped: () => boolean;
   playNote: (concertMidi: number) => void;
 };
 
@@ -45,6 +49,7 @@ export const usePracticeSession = (
   const [valveLog] = useState(createValveLog);
   const [passes, setPasses] = useState<CompletedPass[]>([]);
   const [openSheet, setOpenSheet] = useState<PracticeSheet | null>(null);
+  const lastStopMs = useRef(-Infinity);
   const { isLooping, isLearning } = setup;
 
   const handleEnd = (reason: PlayEndReason): void => {
@@ -98,7 +103,9 @@ export const usePracticeSession = (
   };
 
   const stop = (): void => {
+    lastStopMs.current = clock.getMonotonicMs();
     player.stop();
+    noteSound.stopNote();
     setOpenSheet('result');
   };
 
@@ -116,6 +123,8 @@ export const usePracticeSession = (
     setOpenSheet,
     play,
     stop,
+    wasJustStopped: () =>
+      clock.getMonotonicMs() - lastStopMs.current < DOUBLE_TAP_INTERVAL_MS,
     playNote: noteSound.playNote,
   };
 };

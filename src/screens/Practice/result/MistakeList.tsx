@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { ValveDots } from '@/components/ValveDots';
 import { groupMistakes } from '@/domain/scoring/reviewPass';
 import {
-  checkHasMissedNotes,
+  hasMissedNotes,
   type CompletedPass,
 } from '@/services/practice/completedPass';
 import { SPACING } from '@/theme/theme';
@@ -19,6 +19,7 @@ import { DrillRow } from '../DrillRow';
 import {
   joinPhrases,
   useFormatEventName,
+  useFormatMistakeKind,
   useFormatMistakeValves,
 } from '../hooks/usePracticeLabels';
 
@@ -30,13 +31,14 @@ type MistakeRowProps = { name: string; mistakes: Mistake[] };
 /** The misses of one pitch, described by the first of them. */
 const MistakeRow = ({ name, mistakes }: MistakeRowProps): ReactNode => {
   const { t } = useTranslation('practice');
+  const formatMistakeKind = useFormatMistakeKind();
   const formatMistakeValves = useFormatMistakeValves();
   const [mistake] = mistakes;
   const title =
     mistakes.length > 1
       ? t('mistake.repeated', { note: name, times: mistakes.length })
       : name;
-  const detail = t(`mistake.${mistake.kind}`);
+  const detail = formatMistakeKind(mistake);
   return (
     <Row
       accessible
@@ -94,7 +96,7 @@ export const MistakeList = ({ pass, onDrill }: MistakeListProps): ReactNode => {
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {checkHasMissedNotes(pass) && (
+      {hasMissedNotes(pass) && (
         <DrillRow title={t('result.drill')} onPress={onDrill} />
       )}
     </RowGroup>

@@ -11,11 +11,11 @@ import { SPACING } from '@/theme/theme';
 import { createActivationProps } from './controls/activationProps';
 import type { PracticeLayout } from './practiceLayout';
 
-type ValveRowProps = { layout: PracticeLayout; valveLog: ValveLog };
+type ValveButtonsProps = { layout: PracticeLayout; valveLog: ValveLog };
 
 /** The only component that a valve press renders again. */
-export const ValveRow = memo(
-  ({ layout, valveLog }: ValveRowProps): ReactNode => {
+export const ValveButtons = memo(
+  ({ layout, valveLog }: ValveButtonsProps): ReactNode => {
     const { t } = useTranslation('practice');
     const { clock } = useServices();
     const valveMask = useSyncExternalStore(
