@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 
 import { createLibrary, importFile } from './support/library';
-import { D_MAJOR_BEATS, playBeats } from './support/practice';
+import { createFingers, D_MAJOR_BEATS, playBeats } from './support/practice';
 import { createI18n } from '../src/i18n/createI18n';
 
 const { t } = createI18n('en');
@@ -49,6 +49,25 @@ test('acceptance check 8: a student imports and plays an exported library', asyn
   await expect(
     studentPage.getByRole('dialog').getByText('100%').first(),
   ).toBeVisible();
+});
+
+test("a library's menu stays open when the finger of a long press lifts", async ({
+  page,
+}) => {
+  const context = await launchApp(page, 'pro');
+  await createLibrary(context, 'Warmups');
+  await context.tap('Back');
+  const row = page.getByRole('button', { name: /^Warmups,/ });
+  await row.scrollIntoViewIfNeeded();
+  const { x, y } = await row.boundingBox();
+  const fingers = await createFingers(page);
+
+  await fingers.putDown(1, { x: x + 24, y: y + 24 });
+  await page.getByRole('button', { name: 'Rename' }).waitFor();
+  await fingers.lift(1);
+
+  await context.tap('Rename');
+  await expect(page.getByLabel('Library name')).toHaveValue('Warmups');
 });
 
 test("a long press opens a library's menu", async ({ page }) => {

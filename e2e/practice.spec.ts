@@ -70,6 +70,46 @@ test('a tap on Stop does not reach the control that replaces it', async ({
   await expect(page.getByRole('alert')).toHaveText('95 BPM');
 });
 
+for (const { viewport, navigationBarHeight, lineCount } of [
+  {
+    viewport: { width: 360, height: 640 },
+    navigationBarHeight: 48,
+    lineCount: 4,
+  },
+  {
+    viewport: { width: 640, height: 360 },
+    navigationBarHeight: 24,
+    lineCount: 2,
+  },
+]) {
+  test(`the tallest exercise keeps ${lineCount} lines above a navigation bar`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    const client = await page.context().newCDPSession(page);
+    await client.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: { bottom: navigationBarHeight },
+    });
+    const open = async ({ tap }) => {
+      await tap('Chromatics');
+      await page
+        .getByRole('button', { name: 'Chromatic fifth' })
+        .first()
+        .hover();
+      await page.mouse.wheel(0, 2000);
+      await tap('Full chromatic range, triplets');
+    };
+
+    await openScene(page, { query: 'tier=standard', open }, 'en');
+
+    const play = await page.getByRole('button', { name: 'Play' }).boundingBox();
+    expect(play.y + play.height).toBeLessThan(
+      viewport.height - navigationBarHeight,
+    );
+    await expect(page.getByTestId('staff-row')).toHaveCount(lineCount);
+  });
+}
+
 test.describe('in landscape', () => {
   test.use({ viewport: { width: 844, height: 390 } });
 
@@ -112,5 +152,23 @@ test.describe('in landscape', () => {
     await page.keyboard.up('j');
 
     await expectPressedValves(page, ['Valve 2', 'Valve 3']);
+  });
+});
+
+test.describe('in a desktop window', () => {
+  test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false });
+
+  test('the keys hold valves after a click on Play', async ({ page }) => {
+    await page.goto('/');
+    const app = page.frameLocator('iframe');
+    for (const name of ['Major scales', 'D major', 'Play']) {
+      await app.getByRole('button', { name }).first().click();
+    }
+    await app.getByRole('timer').waitFor();
+
+    await page.keyboard.down('j');
+    await page.keyboard.down('l');
+
+    await expectPressedValves(app, ['Valve 1', 'Valve 3']);
   });
 });

@@ -1,3 +1,4 @@
+import { importFile } from '../support/library';
 import {
   createFingers,
   D_MAJOR_BEATS,
@@ -67,6 +68,25 @@ const finishLearnMode = async context => {
   await fingers.holdValves('0');
 };
 
+const openUnreadableSong = async ({ page, t, tap }) => {
+  const title = 'Long tones';
+  await importFile(page, t('library:actions.import'), {
+    title,
+    concertKey: 10,
+    tempoBpm: 80,
+    timeSig: '4/4',
+    measures: [{ notes: [{ midi: 58, startBeat: 0, durationBeats: 4 }] }],
+  });
+  await page.getByRole('button', { name: `${title}, ` }).waitFor();
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.get = () => {
+      throw new Error('IndexedDB reads are disabled for this scene');
+    };
+  });
+  await tap(`${title}, `);
+  await page.getByText(t('practice:unavailable.errorTitle')).waitFor();
+};
+
 export const scenes = [
   { name: 'practice-ready', query: 'attemptCount=60', open: openDMajor },
   {
@@ -106,6 +126,11 @@ export const scenes = [
       await tap(t('play'));
       await page.getByRole('timer').waitFor();
     },
+  },
+  {
+    name: 'practice-read-error',
+    query: 'tier=standard',
+    open: openUnreadableSong,
   },
   { name: 'practice-drill', open: openMeasureDrill },
   {
