@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { useSong } from '@/hooks/useSong';
+import { saveSong } from '@/services/library/libraryEdits';
 import { LibraryProvider, useLibraries } from '@/store/LibraryContext';
 import { ServicesContext } from '@/store/ServicesContext';
 import { StorageProvider } from '@/store/StorageContext';
@@ -45,19 +46,33 @@ it('reports an unknown id as missing', async () => {
   expect((await renderSong('absent')).current.state.status).toBe('missing');
 });
 
+const saveContent = (result, content, songId) =>
+  act(() =>
+    result.current.libraries.editLibraries(context =>
+      saveSong(context, {
+        libraryId: summary.libraryId,
+        songId,
+        content,
+        source: 'user',
+      }),
+    ),
+  );
+
 it('follows an edit of a user song', async () => {
   const result = await renderSong(summary.id);
 
-  await act(() =>
-    result.current.libraries.saveSong({
-      libraryId: summary.libraryId,
-      songId: summary.id,
-      content: buildSongContent({ tempoBpm: 120 }),
-      source: 'user',
-    }),
-  );
+  await saveContent(result, buildSongContent({ tempoBpm: 120 }), summary.id);
 
   expect(result.current.state.song.tempoBpm).toBe(120);
+});
+
+it('keeps the loaded song object when another song is saved', async () => {
+  const result = await renderSong(summary.id);
+  const { song } = result.current.state;
+
+  await saveContent(result, buildSongContent({ title: 'Other' }));
+
+  expect(result.current.state.song).toBe(song);
 });
 
 it('loads the song on a retry after a failed read', async () => {

@@ -8,12 +8,12 @@ import {
 } from '@/domain/theory/pitch';
 import { spellEvents } from '@/domain/theory/spelling';
 
-const ALTERATIONS = { '♭': -1, '♯': 1 };
+const ALTERATIONS = { '♭': -1, '♯': 1, '𝄪': 2 };
 
 /** `name` is a written pitch such as `F♯4`. */
 export const parsePitch = name => ({
   step: STEP_LETTERS.indexOf(name[0]),
-  alteration: ALTERATIONS[name[1]] ?? 0,
+  alteration: ALTERATIONS[name.slice(1, -1)] ?? 0,
   octave: Number(name.at(-1)),
 });
 

@@ -32,21 +32,26 @@ export const ActionSheet = ({
 }: ActionSheetProps): ReactNode => (
   <Sheet title={title} onClose={onClose}>
     <RowGroup>
-      {actions.map(({ label, icon, onPress, destructive, tierLabel }) => (
-        <Row
-          key={label}
-          title={label}
-          titleColor={destructive ? 'missed' : 'text'}
-          leading={
-            <AppIcon icon={icon} color={destructive ? 'missed' : 'textMuted'} />
-          }
-          trailing={tierLabel ? <Pill label={tierLabel} /> : null}
-          onPress={() => {
-            onClose();
-            runAfterSheetCloses(onPress);
-          }}
-        />
-      ))}
+      {actions.map(
+        ({ label, icon, onPress, destructive, tierLabel }, index) => (
+          <Row
+            key={index}
+            title={label}
+            titleColor={destructive ? 'missed' : 'text'}
+            leading={
+              <AppIcon
+                icon={icon}
+                color={destructive ? 'missed' : 'textMuted'}
+              />
+            }
+            trailing={tierLabel ? <Pill label={tierLabel} /> : null}
+            onPress={() => {
+              onClose();
+              runAfterSheetCloses(onPress);
+            }}
+          />
+        ),
+      )}
     </RowGroup>
   </Sheet>
 );

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { serializeSongFile } from '@/domain/songFile/serializeSongFile';
-import { exceedsSizeLimit } from '@/domain/songFile/songFile';
+import {
+  exceedsSizeLimit,
+  SONG_FILE_SIZE_LIMIT_MB,
+} from '@/domain/songFile/songFile';
 import { findSong } from '@/services/library/findSong';
 import { useLibraries } from '@/store/LibraryContext';
 import { useServices } from '@/store/ServicesContext';
@@ -49,7 +52,10 @@ export const useSongSharing = (): SongSharing => {
     }
     const text = serializeSongFile({ libraryName, songs });
     if (exceedsSizeLimit(text)) {
-      showError(t('share.tooLarge'), t('share.tooLargeDetail'));
+      showError(
+        t('share.tooLarge'),
+        t('share.tooLargeDetail', { size: SONG_FILE_SIZE_LIMIT_MB }),
+      );
       return;
     }
     await files.shareJsonFile(

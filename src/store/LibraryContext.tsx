@@ -15,19 +15,15 @@ import {
 import {
   findUserLibrary,
   runLibraryEdit,
-  saveSong,
   type LibraryEdit,
 } from '@/services/library/libraryEdits';
 import {
   listSongIds,
   readLibraryIndex,
 } from '@/services/library/libraryRepository';
-import type {
-  LibraryIndex,
-  SongSaveRequest,
-  SongSummary,
-} from '@/types/library';
-import type { Library, Song } from '@/types/song';
+import type { LibraryIndex, SongSummary } from '@/types/library';
+import type { Library } from '@/types/song';
+import { reuseUnchangedItems } from '@/utils/collections';
 
 import { useServices } from './ServicesContext';
 import { useStorage, useStoredState } from './StorageContext';
@@ -45,11 +41,7 @@ type LibraryQueries = {
   getSongSummary: (songId: string) => SongSummary | undefined;
 };
 
-type LibrariesValue = LibraryQueries & {
-  editLibraries: EditLibraries;
-  /** Rejects for an invalid song and on a failed write. */
-  saveSong: (request: SongSaveRequest) => Promise<Song>;
-};
+type LibrariesValue = LibraryQueries & { editLibraries: EditLibraries };
 
 const LibrariesContext = createContext<LibrariesValue | null>(null);
 
@@ -81,7 +73,11 @@ export const LibraryProvider = ({ children }: PropsWithChildren): ReactNode => {
   const editLibraries = useCallback<EditLibraries>(
     async edit => {
       const edited = await runLibraryEdit(recordStore, clock.getDate(), edit);
-      setIndex(edited.index);
+      // Only the rows of changed songs render again.
+      setIndex(previous => ({
+        libraries: edited.index.libraries,
+        songs: reuseUnchangedItems(edited.index.songs, previous?.songs ?? []),
+      }));
       return edited.result;
     },
     [clock, recordStore, setIndex],
@@ -89,12 +85,7 @@ export const LibraryProvider = ({ children }: PropsWithChildren): ReactNode => {
 
   const value = useMemo(
     (): LibrariesValue | undefined =>
-      index && {
-        ...createQueries(index),
-        editLibraries,
-        saveSong: request =>
-          editLibraries(context => saveSong(context, request)),
-      },
+      index && { ...createQueries(index), editLibraries },
     [index, editLibraries],
   );
 

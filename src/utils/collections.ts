@@ -50,3 +50,17 @@ export const listDistinctById = <Item extends { id: string }>(
     return isFirst;
   });
 };
+
+/** `items`, with each replaced by the previous item of its id if their JSON is equal. */
+export const reuseUnchangedItems = <Item extends { id: string }>(
+  items: readonly Item[],
+  previousItems: readonly Item[],
+): Item[] => {
+  const previousItemsById = new Map(previousItems.map(item => [item.id, item]));
+  return items.map(item => {
+    const previousItem = previousItemsById.get(item.id);
+    return previousItem && JSON.stringify(previousItem) === JSON.stringify(item)
+      ? previousItem
+      : item;
+  });
+};

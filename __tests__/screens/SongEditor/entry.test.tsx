@@ -168,6 +168,18 @@ describe('measures', () => {
     expect(screen.getByText('Measure 1 · beat 4')).toBeOnTheScreen();
   });
 
+  it('renders no string outside a Text in the chord picker', async () => {
+    await launchEditor();
+
+    await press('Add chord');
+
+    const viewsWithStrings = screen.UNSAFE_root.findAll(
+      ({ type, children }) =>
+        type === 'View' && children.some(child => typeof child === 'string'),
+    );
+    expect(viewsWithStrings.length).toBe(0);
+  });
+
   it('sets a chord by its written name', async () => {
     await launchEditor();
 

@@ -37,6 +37,14 @@ describe('a song file', () => {
     expect(await store.listContents()).toEqual([['Imported', ['One', 'Two']]]);
   });
 
+  it('goes into a library that the user named "Imported"', async () => {
+    await store.importValue({ name: 'Imported', songs: [] });
+
+    await store.importValue(buildFileSong({ title: 'One' }));
+
+    expect(await store.listContents()).toEqual([['Imported', ['One']]]);
+  });
+
   it('is a duplicate when any library holds the song', async () => {
     await store.importValue(WARMUPS);
 

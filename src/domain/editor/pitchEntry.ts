@@ -5,7 +5,7 @@ import { getTargetIndex, type EditorState } from './editorState';
 import { MAX_WRITTEN_MIDI, MIN_WRITTEN_MIDI } from '../limits';
 import { getKeyAlteration, getWrittenKey } from '../theory/keys';
 import { getPitchMidi, STEPS_PER_OCTAVE } from '../theory/pitch';
-import { spellEvents } from '../theory/spelling';
+import { spellEvents, spellWrittenMidi } from '../theory/spelling';
 
 /** F4, whose nearest letters are C4 to B4. */
 const FIRST_REFERENCE_PITCH: SpelledPitch = {
@@ -67,4 +67,22 @@ export const findNearestPitch = (
   return PLAYABLE_OCTAVES.map(octave => ({ step, alteration, octave }))
     .filter(isPlayablePitch)
     .sort((left, right) => getStepDistance(left) - getStepDistance(right))[0];
+};
+
+/**
+ * `pitch` after the accidental key for `alteration`. Sharp gives a double sharp
+ * where the key's own spelling has one: F𝄪, the leading note of G♯ minor.
+ */
+export const applyAccidental = (
+  song: EditorSong,
+  pitch: SpelledPitch,
+  alteration: -1 | 0 | 1,
+): SpelledPitch => {
+  const doubleSharp = { ...pitch, alteration: 2 };
+  const key = getWrittenKey(song, 0);
+  const raisesSharp =
+    alteration === 1 &&
+    key.mode === 'minor' &&
+    spellWrittenMidi(getPitchMidi(doubleSharp), key).alteration === 2;
+  return raisesSharp ? doubleSharp : { ...pitch, alteration };
 };

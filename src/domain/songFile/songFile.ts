@@ -3,7 +3,8 @@ import type { SongContent } from '@/types/song';
 export const SONG_FILE_FORMAT_VERSION = 1;
 
 /** A file of this size or more is refused. */
-export const SONG_FILE_SIZE_LIMIT_BYTES = 2 * 1024 * 1024;
+export const SONG_FILE_SIZE_LIMIT_MB = 2;
+export const SONG_FILE_SIZE_LIMIT_BYTES = SONG_FILE_SIZE_LIMIT_MB * 1024 * 1024;
 
 export type SongFile = {
   /** `null` for a song file, whose `songs` holds exactly one song. */

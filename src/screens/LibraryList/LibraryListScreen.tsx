@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Download from 'lucide-react-native/icons/download';
 import Flame from 'lucide-react-native/icons/flame';
@@ -38,7 +38,7 @@ const StreakPill = (): ReactNode => {
 };
 
 /** Everything above the user's libraries. */
-const BuiltInSection = (): ReactNode => {
+const BuiltInSectionContent = (): ReactNode => {
   const { t } = useTranslation('library');
   const { builtInLibraries } = useLibraries();
   const { latestAttempt } = useHistory();
@@ -65,6 +65,9 @@ const BuiltInSection = (): ReactNode => {
   );
 };
 
+/** The screen renders again at each progress report of an import. */
+const BuiltInSection = memo(BuiltInSectionContent);
+
 export const LibraryListScreen = (): ReactNode => {
   const { t } = useTranslation(['library', 'common']);
   const { userLibraries } = useLibraries();
@@ -88,7 +91,7 @@ export const LibraryListScreen = (): ReactNode => {
       <FlatList
         data={userLibraries}
         showsVerticalScrollIndicator={false}
-        ListHeaderComponent={BuiltInSection}
+        ListHeaderComponent={<BuiltInSection />}
         renderItem={({ item, index }) => (
           <RowGroupItem index={index} rowCount={userLibraries.length}>
             <UserLibraryRow

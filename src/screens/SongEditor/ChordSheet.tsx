@@ -120,7 +120,6 @@ export const ChordSheet = ({
       </View>
       <View style={styles.row}>
         <View style={styles.fill}>
-          {' '}
           <SegmentedControl
             label={t('chord.part')}
             options={NOTE_PARTS.map(value => ({

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '@/components/AppButton';
 import { AppIcon } from '@/components/AppIcon';
+import { SongTitleInput } from '@/components/library/SongTitleInput';
 import { TempoRow } from '@/components/music/TempoRow';
 import { TimeSignatureRow } from '@/components/music/TimeSignatureRow';
 import { Row } from '@/components/Row';
@@ -21,7 +22,6 @@ import { useMusicLabels } from '@/hooks/useMusicLabels';
 
 import { ChoiceGrid, type Choice } from './ChoiceGrid';
 import { DURATION_GLYPHS } from './durationGlyphs';
-import { TitleInput } from './TitleInput';
 import type { EditorSheetProps } from './useEditor';
 
 /** Title, meter, tempo, pickup and opening key. Each change applies at once. */
@@ -82,7 +82,7 @@ export const DetailsSheet = ({
         !isLandscape && <AppButton label={t('common:done')} onPress={onClose} />
       }
     >
-      <TitleInput editor={editor} />
+      <SongTitleInput value={song.title} onChangeText={editor.setTitle} />
       <RowGroup>
         <TimeSignatureRow
           timeSig={song.timeSig}

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
+import { SongTitleSheet } from '@/components/library/SongTitleSheet';
 import { KeySheet } from '@/components/music/KeySheet';
 import {
   convertToSongContent,
@@ -25,7 +27,6 @@ import { EditorLayout, type SheetName } from './EditorLayout';
 import { GoToMeasureSheet } from './GoToMeasureSheet';
 import { LeaveSheet } from './LeaveSheet';
 import { MeasureSheet } from './MeasureSheet';
-import { TitleSheet } from './TitleSheet';
 import { useEditor } from './useEditor';
 import { useEditorExit } from './useEditorExit';
 
@@ -42,6 +43,7 @@ type EditorProps = {
 
 export const Editor = (props: EditorProps): ReactNode => {
   const { destination, source, startsUnsaved = false } = props;
+  const { t } = useTranslation('editor');
   const describeSongProblem = useDescribeSongProblem();
   const showToast = useShowToast();
   const { runWithAccess } = useAccess();
@@ -96,7 +98,13 @@ export const Editor = (props: EditorProps): ReactNode => {
         <MeasureSheet {...sheetProps} onGoTo={() => setSheetName('goTo')} />
       )}
       {sheetName === 'title' && (
-        <TitleSheet {...sheetProps} onSave={saveSong} />
+        <SongTitleSheet
+          title={song.title}
+          saveLabel={t('saveSong')}
+          onChangeTitle={editor.setTitle}
+          onSave={saveSong}
+          onClose={closeSheet}
+        />
       )}
       {sheetName === 'key' && (
         <KeySheet

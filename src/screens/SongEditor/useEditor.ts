@@ -18,6 +18,7 @@ import {
   type EditHistory,
 } from '@/domain/editor/history';
 import { getTargetPitch, isPlayablePitch } from '@/domain/editor/pitchEntry';
+import { setSongFields } from '@/domain/editor/songEdits';
 import { convertWrittenToConcert, getPitchMidi } from '@/domain/theory/pitch';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
 import { useNoteSound } from '@/hooks/useNoteSound';
@@ -33,6 +34,8 @@ export type EditorControls = Omit<EditorPlayback, 'play' | 'stop'> & {
   edit: (edit: Edit, mergeKey?: string) => void;
   /** Applies `edit` and sounds `pitch`, or reports that it is out of range. */
   editPitch: (edit: PitchEdit, pitch: SpelledPitch) => void;
+  /** Consecutive calls are one undo step. */
+  setTitle: (title: string) => void;
   /** Moves the selection and sounds the selected note. */
   select: (edit: Edit) => void;
   canUndo: boolean;
@@ -82,6 +85,8 @@ export const useEditor = (initialSong: EditorSong): EditorControls => {
         showToast({ message: t('outOfRange', { pitch: formatPitch(pitch) }) });
       }
     },
+    setTitle: title =>
+      edit(current => setSongFields(current, { title }), 'title'),
     select: change => {
       edit(change);
       const nextState = change(state);

@@ -30,7 +30,11 @@ import {
   setTargetPitch,
   tieNote,
 } from '@/domain/editor/noteEdits';
-import { findNearestPitch, getTargetPitch } from '@/domain/editor/pitchEntry';
+import {
+  applyAccidental,
+  findNearestPitch,
+  getTargetPitch,
+} from '@/domain/editor/pitchEntry';
 import { getKeyAlteration, getWrittenKey } from '@/domain/theory/keys';
 import { STEPS_PER_OCTAVE } from '@/domain/theory/pitch';
 import { useMusicLabels, type MusicLabels } from '@/hooks/useMusicLabels';
@@ -125,9 +129,13 @@ const listAlterationKeys = (
       disabled,
       isActive:
         editor.state.selectedIndex !== null &&
-        targetPitch?.alteration === alteration &&
-        alteration !== getKeyAlteration(key, targetPitch.step),
-      onPress: () => changePitch(pitch => ({ ...pitch, alteration })),
+        targetPitch !== null &&
+        Math.sign(targetPitch.alteration) === alteration &&
+        targetPitch.alteration !== getKeyAlteration(key, targetPitch.step),
+      onPress: () =>
+        changePitch(pitch =>
+          applyAccidental(editor.state.song, pitch, alteration),
+        ),
     })),
     ...OCTAVE_KEYS.map(({ name, octaveOffset, icon }) => ({
       label: t(`keypad.${name}`),

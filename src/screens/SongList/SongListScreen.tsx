@@ -28,6 +28,8 @@ import { useSongMenu } from './useSongMenu';
 
 /** Fills the tallest phone. */
 const INITIAL_ROW_COUNT = 14;
+/** Screen heights of rows that stay mounted. The default of 21 mounts over 100 rows. */
+const WINDOW_SIZE = 4;
 
 type SongListScreenProps = NativeStackScreenProps<
   LibraryStackParams,
@@ -96,6 +98,7 @@ export const SongListScreen = ({
         key={libraryId}
         data={songs}
         initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           library.builtIn ? null : (

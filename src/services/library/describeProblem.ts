@@ -8,6 +8,7 @@ import {
   MIN_TEMPO_BPM,
 } from '@/domain/limits';
 import type { SongFileProblem, SongProblem } from '@/domain/songFile/problems';
+import { SONG_FILE_SIZE_LIMIT_MB } from '@/domain/songFile/songFile';
 
 const MAX_SUBJECT_LENGTH = 24;
 
@@ -17,6 +18,7 @@ const LIMITS = {
   minTempo: MIN_TEMPO_BPM,
   maxTempo: MAX_TEMPO_BPM,
   maxMeasures: MAX_MEASURE_COUNT,
+  size: SONG_FILE_SIZE_LIMIT_MB,
 };
 
 const describeCause = (

@@ -83,12 +83,13 @@ export const createLibrary = (
   return library;
 };
 
-/** `name` is used only if the library has to be created. */
+/** Finds the library by its id, which survives a rename, or else by `name`, which must stay unique. */
 export const ensureImportedLibrary = (
   context: EditContext,
   name: string,
 ): Library =>
   findUserLibrary(context.index, IMPORTED_LIBRARY_ID) ??
+  context.index.libraries.find(library => library.name === name) ??
   createLibrary(context, name, IMPORTED_LIBRARY_ID);
 
 export const renameLibrary = (

@@ -1,13 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '@/components/AppButton';
-import { LabeledInput } from '@/components/LabeledInput';
+import { SongTitleSheet } from '@/components/library/SongTitleSheet';
 import { RowGroup } from '@/components/RowGroup';
-import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
-import { MAX_TITLE_LENGTH } from '@/domain/limits';
-import { findTitleProblem } from '@/domain/songFile/names';
 import { useLibraryEdit } from '@/hooks/useLibraryEdit';
 import { saveSong } from '@/services/library/libraryEdits';
 import { useShowToast } from '@/store/ToastContext';
@@ -18,7 +14,6 @@ export type SongDetails = Pick<SongContent, 'title' | 'openingKey'>;
 type SaveSheetProps = {
   libraryId: string;
   content: SongContent;
-  /** The parent keeps the details, so closing the sheet loses no typed text. */
   onChange: (details: SongDetails) => void;
   onSaved: () => void;
   onClose: () => void;
@@ -31,23 +26,17 @@ export const SaveSheet = ({
   onSaved,
   onClose,
 }: SaveSheetProps): ReactNode => {
-  const { t } = useTranslation(['transcribe', 'common']);
+  const { t } = useTranslation(['transcribe', 'editor', 'common']);
   const showToast = useShowToast();
   const { isSaving, runEdit } = useLibraryEdit();
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const { title, openingKey } = content;
-  const problem = findTitleProblem(title);
 
   const submitSong = (): void => {
-    setIsSubmitted(true);
-    if (problem) {
-      return;
-    }
     runEdit(
       context =>
         saveSong(context, { libraryId, content, source: 'transcribed' }),
       song => {
-        showToast({ message: t('save.done', { title: song.title }) });
+        showToast({ message: t('editor:saved', { title: song.title }) });
         onClose();
         onSaved();
       },
@@ -55,34 +44,17 @@ export const SaveSheet = ({
   };
 
   return (
-    <Sheet
-      title={t('review.save')}
+    <SongTitleSheet
+      title={title}
+      saveLabel={t('common:save')}
+      isSaving={isSaving}
+      onChangeTitle={text => onChange({ title: text, openingKey })}
+      onSave={submitSong}
       onClose={onClose}
-      footer={
-        <AppButton
-          label={t('common:save')}
-          busy={isSaving}
-          onPress={submitSong}
-        />
-      }
     >
-      <LabeledInput
-        label={t('save.title')}
-        value={title}
-        error={
-          isSubmitted && problem
-            ? t(`save.${problem}`, { maxTitleLength: MAX_TITLE_LENGTH })
-            : undefined
-        }
-        autoFocus
-        returnKeyType="done"
-        submitBehavior="submit"
-        onChangeText={text => onChange({ title: text, openingKey })}
-        onSubmitEditing={submitSong}
-      />
       <RowGroup>
         <SwitchRow
-          title={t('save.openAsWritten')}
+          title={t('editor:details.asWritten')}
           subtitle={t('save.openAsWrittenDetail')}
           checked={openingKey === 'fixed'}
           onChange={isFixed =>
@@ -90,6 +62,6 @@ export const SaveSheet = ({
           }
         />
       </RowGroup>
-    </Sheet>
+    </SongTitleSheet>
   );
 };
