@@ -27,7 +27,6 @@ body,
 body {
   overflow: hidden;
   user-select: none;
-  font-synthesis: none;
   -webkit-font-smoothing: antialiased;
 }
 #root {

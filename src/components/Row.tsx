@@ -38,21 +38,23 @@ export const Row = ({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <AppText variant={strong ? 'strong' : 'body'} color={titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="secondary" color="textMuted">
-            {subtitle}
+      <View style={[styles.texts, Boolean(value) && styles.textsWithValue]}>
+        <View style={styles.shrink}>
+          <AppText variant={strong ? 'strong' : 'body'} color={titleColor}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="secondary" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText variant="secondary" color="textMuted" style={styles.shrink}>
+            {value}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText variant="secondary" color="textMuted" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
       {trailing}
       {showChevron && (
         <AppIcon icon={ChevronRight} color="textMuted" size={18} />
@@ -84,5 +86,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   texts: { flex: 1, paddingVertical: SPACING.md },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  // The value moves under the title when both do not fit.
+  textsWithValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  shrink: { flexShrink: 1 },
 });

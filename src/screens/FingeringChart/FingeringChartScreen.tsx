@@ -1,5 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -19,11 +24,14 @@ import { FingeringDetails } from './FingeringDetails';
 /** Written C4, a beginner's first note. */
 const INITIAL_WRITTEN_MIDI = 60;
 const ROW_HEIGHT = 124;
+/** At a font scale of 1. A fixed height keeps the chart still when the number of alternates changes. */
+const DETAILS_HEIGHT = 176;
 
 export const FingeringChartScreen = (): ReactNode => {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const isLandscape = useIsLandscape();
+  const { fontScale } = useWindowDimensions();
   const { playNote } = useNoteSound();
   const [selectedMidi, setSelectedMidi] = useState(INITIAL_WRITTEN_MIDI);
 
@@ -46,7 +54,7 @@ export const FingeringChartScreen = (): ReactNode => {
     >
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <Panel padded={false} style={styles.chart}>
-          <ScrollView>
+          <ScrollView contentContainerStyle={styles.rows}>
             {CHART_ROWS.map(({ firstWrittenMidi, music }) => {
               const eventIndex = selectedMidi - firstWrittenMidi;
               return (
@@ -71,11 +79,16 @@ export const FingeringChartScreen = (): ReactNode => {
           </ScrollView>
         </Panel>
         <ScrollView
-          style={isLandscape ? styles.sideDetails : styles.bottomDetails}
+          style={
+            isLandscape
+              ? styles.sideDetails
+              : [styles.bottomDetails, { height: DETAILS_HEIGHT * fontScale }]
+          }
           contentContainerStyle={styles.details}
         >
           <FingeringDetails
             writtenMidi={selectedMidi}
+            compact={isLandscape || fontScale > 1}
             onPlay={() => selectNote(selectedMidi)}
           />
           <AppText variant="secondary" color="textMuted">
@@ -91,9 +104,9 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.md, paddingBottom: SPACING.md },
   landscapeBody: { flexDirection: 'row' },
   chart: { flexGrow: 5, flexBasis: 0 },
-  row: { height: ROW_HEIGHT },
+  rows: { flexGrow: 1 },
+  row: { flexGrow: 1, height: ROW_HEIGHT },
   sideDetails: { flexGrow: 4, flexBasis: 0 },
-  // A fixed height keeps the chart still when the number of alternates changes.
-  bottomDetails: { flexGrow: 0, height: 176 },
+  bottomDetails: { flexGrow: 0, maxHeight: '50%' },
   details: { gap: SPACING.sm },
 });

@@ -11,7 +11,6 @@ import { getNoteAccuracyPct } from '@/domain/progress/noteAccuracy';
 import { formatValveDigits, getFingering } from '@/domain/theory/fingerings';
 import { spellWrittenMidi } from '@/domain/theory/spelling';
 import { useFormatPercent } from '@/hooks/useFormatPercent';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
 import { useHistory } from '@/store/HistoryContext';
 import { useSettings } from '@/store/SettingsContext';
@@ -19,17 +18,21 @@ import type { ValveMask } from '@/types/pitch';
 
 const DOT_SIZE = 24;
 
-type FingeringDetailsProps = { writtenMidi: number; onPlay: () => void };
+type FingeringDetailsProps = {
+  writtenMidi: number;
+  /** Leaves more width for text: smaller dots, and none on the alternates. */
+  compact: boolean;
+  onPlay: () => void;
+};
 
 /** One note's valves, the player's accuracy on it and its alternate toggles. */
 export const FingeringDetails = ({
   writtenMidi,
+  compact,
   onPlay,
 }: FingeringDetailsProps): ReactNode => {
   const { t } = useTranslation('settings');
   const { formatPitch } = useMusicLabels();
-  // Beside the chart, an alternate's row has no room for its dots.
-  const isLandscape = useIsLandscape();
   const formatPercent = useFormatPercent();
   const { settings, updateSettings } = useSettings();
   const accuracyPct = getNoteAccuracyPct(
@@ -61,10 +64,7 @@ export const FingeringDetails = ({
             : t('chart.accuracy', { percent: formatPercent(accuracyPct) })
         }
         leading={
-          <ValveDots
-            valveMask={valves}
-            size={isLandscape ? undefined : DOT_SIZE}
-          />
+          <ValveDots valveMask={valves} size={compact ? undefined : DOT_SIZE} />
         }
         trailing={
           <IconButton
@@ -80,7 +80,7 @@ export const FingeringDetails = ({
           key={valveMask}
           title={t('chart.alternate', { valves: formatValveDigits(valveMask) })}
           leading={
-            !isLandscape && <ValveDots valveMask={valveMask} size={DOT_SIZE} />
+            !compact && <ValveDots valveMask={valveMask} size={DOT_SIZE} />
           }
           checked={settings.selectedAlternates[writtenMidi] === valveMask}
           onChange={isEnabled => setAlternate(valveMask, isEnabled)}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +10,13 @@ import { Panel } from '@/components/Panel';
 import { useHistory } from '@/store/HistoryContext';
 import { SPACING } from '@/theme/theme';
 
+/** At a font scale of 1. With larger text the longest streak moves to a second line. */
+const MIN_CURRENT_WIDTH = 100;
+
 export const StreakCard = (): ReactNode => {
   const { t } = useTranslation('progress');
   const { currentStreakDays, totals } = useHistory();
+  const { fontScale } = useWindowDimensions();
   const hasStreak = currentStreakDays > 0;
   const currentDays = t('streak.days', { count: currentStreakDays });
   return (
@@ -25,7 +29,7 @@ export const StreakCard = (): ReactNode => {
           label: t('streak.current'),
           value: currentDays,
         })}
-        style={styles.current}
+        style={[styles.current, { minWidth: MIN_CURRENT_WIDTH * fontScale }]}
       >
         <AppText variant="metric">{currentDays}</AppText>
         <AppText variant="secondary" color="textMuted">
@@ -43,7 +47,12 @@ export const StreakCard = (): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   current: { flex: 1 },
-  longest: { maxWidth: '40%', alignItems: 'flex-end' },
+  longest: { maxWidth: '40%', marginLeft: 'auto', alignItems: 'flex-end' },
 });
