@@ -116,6 +116,19 @@ describe('line height', () => {
   });
 });
 
+describe('on a tablet', () => {
+  const viewport = { widthDp: 786, heightDp: 938, visibleLineCount: 4 };
+  const layout = layOutMusic(parseMusic(QUARTERS.repeat(8)), viewport);
+
+  it('enlarges eight measures to fill four lines', () => {
+    expect(layout.lines.map(line => line.notes.length)).toEqual([8, 8, 8, 8]);
+  });
+
+  it('keeps the enlarged lines inside their rows', () => {
+    expect(listLayoutOverlaps(layout, viewport)).toEqual([]);
+  });
+});
+
 describe('music being written', () => {
   it('engraves music without notes', () => {
     const layout = layOutMusic(parseMusic(''), { ending: 'open' });

@@ -1,6 +1,8 @@
 import { computePracticeLayout } from '@/screens/Practice/practiceLayout';
 import { BUTTON_SIZES } from '@/types/settings';
 
+import { SMALL_VIEWPORTS } from '../../../scripts/songChecks/overlaps';
+
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const SCREENS = [
@@ -52,5 +54,15 @@ it.each(SCREENS.slice(0, 2))(
   'gives the controls 96 dp at %d×%d',
   (width, height, insets) => {
     expect(listLayouts(width, height, insets)[0].dockHeight).toBe(96);
+  },
+);
+
+it.each(SMALL_VIEWPORTS.map((viewport, index) => [SCREENS[index], viewport]))(
+  'gives the staff the size that check-songs assumes at %j',
+  ([width, height, insets], { widthDp, heightDp }) => {
+    expect(listLayouts(width, height, insets)[0].staffSize).toEqual({
+      width: widthDp,
+      height: heightDp,
+    });
   },
 );

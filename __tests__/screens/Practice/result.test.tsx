@@ -42,7 +42,11 @@ describe('the mistake review', () => {
 
     await playToResult(services, eighthFingerings, { noteMs: 250 });
 
-    expect(screen.getByLabelText(/^G4 · Released late/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(
+        'G4 · Released late · Needs no valves, held 1 and 3',
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('shows further missed notes on request', async () => {

@@ -14,6 +14,8 @@ export type StaffPosition = {
   eventIndex: number | null;
 };
 
+export type StaffSize = { width: number; height: number };
+
 export type StaffProps = Pick<
   StaffLayoutOptions,
   | 'transpose'
@@ -25,6 +27,8 @@ export type StaffProps = Pick<
 > & {
   /** Must keep its identity between renders: a new object is engraved again. */
   music: Music;
+  /** The size until the staff is measured. An exact one saves engraving twice. */
+  expectedSize?: StaffSize;
 
   highlightedEventIndex?: number | null;
   /** Selects the accessibility label "Current note" (default) or "Selected note". */

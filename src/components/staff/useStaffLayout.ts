@@ -6,15 +6,14 @@ import type { StaffLayout } from '@/domain/notation/layoutTypes';
 import { useSettings } from '@/store/SettingsContext';
 import { SPACING } from '@/theme/theme';
 
-import type { StaffProps } from './staffProps';
+import type { StaffProps, StaffSize } from './staffProps';
 
 const ESTIMATED_LINE_HEIGHT_DP = 128;
-
-type Size = { width: number; height: number };
 
 /** Engraves for the view that receives `onLayout`, and until then for an estimated size. */
 export const useStaffLayout = ({
   music,
+  expectedSize,
   transpose,
   visibleLineCount,
   ending,
@@ -27,9 +26,15 @@ export const useStaffLayout = ({
 } => {
   const { noteNames, selectedAlternates } = useSettings().settings;
   const windowSize = useWindowDimensions();
-  const [size, setSize] = useState<Size | null>(null);
-  const widthDp = size?.width ?? windowSize.width - 2 * SPACING.lg;
-  const heightDp = size?.height ?? visibleLineCount * ESTIMATED_LINE_HEIGHT_DP;
+  const [measuredSize, setMeasuredSize] = useState<StaffSize | null>(null);
+  const size = measuredSize ??
+    expectedSize ?? {
+      width: windowSize.width - 2 * SPACING.lg,
+      height: visibleLineCount * ESTIMATED_LINE_HEIGHT_DP,
+    };
+  // A measurement is snapped to physical pixels.
+  const widthDp = Math.round(size.width);
+  const heightDp = Math.round(size.height);
 
   const layout = useMemo(
     () =>
@@ -64,7 +69,7 @@ export const useStaffLayout = ({
     const { width, height } = nativeEvent.layout;
     // A screen that another covers may report an empty frame.
     if (width > 0 && height > 0) {
-      setSize({ width, height });
+      setMeasuredSize({ width, height });
     }
   };
   return { layout, onLayout };

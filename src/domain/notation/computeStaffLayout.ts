@@ -22,6 +22,7 @@ import { engraveHeader } from './signatures';
 import {
   estimateLineBounds,
   getRowHeightDp,
+  getZoom,
   listStaffScales,
   ROW_PADDING_DP,
 } from './staffSize';
@@ -137,8 +138,7 @@ const locateCursor = (
   return { lineIndex, x };
 };
 
-/** Engraves `music` into lines that fit a viewport. */
-export const computeStaffLayout = (
+const layOutUnzoomed = (
   music: Music,
   options: StaffLayoutOptions,
 ): StaffLayout => {
@@ -150,7 +150,7 @@ export const computeStaffLayout = (
 
   const lineHeightDp = Math.max(rowHeightDp, getMinRowHeightDp(lines, scale));
   if (lineHeightDp > rowHeightDp && visibleLineCount > 1) {
-    return computeStaffLayout(music, {
+    return layOutUnzoomed(music, {
       ...options,
       visibleLineCount: visibleLineCount - 1,
     });
@@ -164,5 +164,28 @@ export const computeStaffLayout = (
     eventLineIndexes: listEventLineIndexes(lines),
     cursor: locateCursor(score.columns, lines),
     key,
+  };
+};
+
+/** Engraves `music` into lines that fit a viewport. A tablet's is laid out as a smaller one and enlarged. */
+export const computeStaffLayout = (
+  music: Music,
+  options: StaffLayoutOptions,
+): StaffLayout => {
+  const zoom = getZoom(options);
+  const layout = layOutUnzoomed(music, {
+    ...options,
+    widthDp: options.widthDp / zoom,
+    heightDp: options.heightDp / zoom,
+  });
+  return {
+    ...layout,
+    spaceDp: layout.spaceDp * zoom,
+    marginDp: layout.marginDp * zoom,
+    lineHeightDp: layout.lineHeightDp * zoom,
+    lines: layout.lines.map(line => ({
+      ...line,
+      staffTopDp: line.staffTopDp * zoom,
+    })),
   };
 };

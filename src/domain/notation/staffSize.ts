@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/clamp';
+
 import {
   getPreferredMeasureCount,
   measureScore,
@@ -10,6 +12,7 @@ import {
   getChordTop,
   getCrossTop,
 } from './labelRows';
+import type { StaffLayoutOptions } from './layoutTypes';
 import { countFewestLines, countMeasures } from './lineBreaks';
 import { createStaffScale, type StaffScale } from './metrics';
 
@@ -24,6 +27,24 @@ const MAX_COMPACT_LINE_RATIO = 0.9;
 const MAX_SINGLE_PAGE_MEASURES = 11;
 /** Kept free at the top and bottom of each line's row. */
 export const ROW_PADDING_DP = 1;
+
+/** A row that is larger in both directions is zoomed. */
+const MAX_UNZOOMED_ROW_DP = { width: 440, height: 145 };
+const MAX_ZOOM = 1.75;
+
+export const getZoom = ({
+  widthDp,
+  heightDp,
+  visibleLineCount,
+}: StaffLayoutOptions): number =>
+  clamp(
+    Math.min(
+      widthDp / MAX_UNZOOMED_ROW_DP.width,
+      heightDp / visibleLineCount / MAX_UNZOOMED_ROW_DP.height,
+    ),
+    1,
+    MAX_ZOOM,
+  );
 
 /** Vertical bounds of a line with chord symbols whose notes span `notesTop` to `notesBottom`. */
 export const estimateLineBounds = (

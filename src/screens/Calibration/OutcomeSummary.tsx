@@ -1,11 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { IconCircle } from '@/components/IconCircle';
 import type { CalibrationTap } from '@/domain/calibration/evaluateTaps';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SPACING } from '@/theme/theme';
 
 import { TapPlot } from './TapPlot';
@@ -31,9 +32,7 @@ export const OutcomeSummary = ({
     ? t(`saved.${outcome.audioRoute}`)
     : t(`problem.${outcome.status}.message`);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View style={styles.summary}>

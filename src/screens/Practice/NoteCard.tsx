@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import {
   getAcceptedValveMasks,
   listValveNumbers,
 } from '@/domain/theory/fingerings';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
 import { useStyles } from '@/hooks/useStyles';
 import type { Passage } from '@/services/practice/completedPass';
@@ -67,9 +68,7 @@ export const NoteCard = ({
   );
   const detail = mistake ? formatMistakeValves(mistake) : valvesText;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(joinPhrases(title, detail));
-  }, [title, detail]);
+  useAnnouncement(joinPhrases(title, detail));
 
   return (
     <Touchable

@@ -10,6 +10,7 @@ import type { PassReview } from '@/types/scoring';
 
 import type { PracticeSession } from './hooks/usePracticeSession';
 import type { SetupControls } from './hooks/usePracticeSetup';
+import type { PracticeLayout } from './practiceLayout';
 import { SwipeArea } from './SwipeArea';
 
 const LINE_COUNTS = { portrait: 4, landscape: 2 };
@@ -17,7 +18,7 @@ const LINE_COUNTS = { portrait: 4, landscape: 2 };
 type PracticeStaffProps = {
   controls: SetupControls;
   session: PracticeSession;
-  isLandscape: boolean;
+  layout: PracticeLayout;
   /** The pass whose marks stay on the staff while stopped. */
   review: PassReview | null;
   selectedEventIndex: number | null;
@@ -27,7 +28,7 @@ type PracticeStaffProps = {
 export const PracticeStaff = ({
   controls: { setup, passage, sections, music, changeTempo, changeKey },
   session: { isActive, progress, playheadTick, creditFraction },
-  isLandscape,
+  layout: { isLandscape, staffSize },
   review,
   selectedEventIndex,
   onPressEvent,
@@ -63,6 +64,7 @@ export const PracticeStaff = ({
       <Panel padded={false} style={styles.panel}>
         <Staff
           music={passage.music}
+          expectedSize={staffSize}
           transpose={passage.transpose}
           visibleLineCount={LINE_COUNTS[isLandscape ? 'landscape' : 'portrait']}
           ending={

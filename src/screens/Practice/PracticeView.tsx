@@ -121,7 +121,7 @@ export const PracticeView = ({
         <PracticeStaff
           controls={controls}
           session={session}
-          isLandscape={isLandscape}
+          layout={layout}
           review={review}
           selectedEventIndex={selection?.eventIndex ?? null}
           onPressEvent={selectEvent}

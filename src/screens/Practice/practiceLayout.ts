@@ -1,12 +1,16 @@
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
+import type { StaffSize } from '@/components/staff/staffProps';
 import type { ValveHitArea } from '@/domain/scoring/valveHitTest';
-import { SPACING } from '@/theme/theme';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/theme';
 import type { ButtonSize } from '@/types/settings';
 
 const SHORT_PORTRAIT_HEIGHT = 720;
 const SHORT_LANDSCAPE_HEIGHT = 380;
 const DOCK_HEIGHTS = { short: 96, landscape: 104, portrait: 156 };
+/** The strip under the portrait header that holds the progress bar. */
+const PROGRESS_HEIGHTS = { short: 6, regular: SPACING.md };
+const STAFF_BORDER_WIDTH = 1;
 
 /** Distance between valve centers at the large size. */
 const MAX_VALVE_PITCH = 136;
@@ -32,6 +36,9 @@ export type PracticeLayout = {
   /** The staff needs that height for its four or two lines. */
   hidesStatusBar: boolean;
   padding: EdgeInsets;
+  /** The buttons and the progress bar above the staff; 0 in landscape. */
+  headerHeight: number;
+  staffSize: StaffSize;
   /** Between the staff and the dock. */
   gap: number;
   /** The strip under the staff that holds the controls and the valves. */
@@ -82,12 +89,21 @@ export const computePracticeLayout = ({
     : width - padding.right - valvesWidth;
   const valvesLeft = isLandscape ? landscapeLeft : (width - valvesWidth) / 2;
   const dockTop = height - padding.bottom - dockHeight;
+  const headerHeight = isLandscape
+    ? 0
+    : TOUCH_TARGET_SIZE + PROGRESS_HEIGHTS[isShort ? 'short' : 'regular'];
 
   return {
     isLandscape,
     isShort,
     hidesStatusBar: isShort || isLandscape,
     padding,
+    headerHeight,
+    staffSize: {
+      width: contentWidth - 2 * STAFF_BORDER_WIDTH,
+      height:
+        dockTop - gap - headerHeight - padding.top - 2 * STAFF_BORDER_WIDTH,
+    },
     gap,
     dockHeight,
     controlsWidth: isLandscape

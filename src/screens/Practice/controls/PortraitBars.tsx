@@ -32,7 +32,7 @@ export const PortraitHeader = ({
   noteCard,
   onOpenStats,
 }: BarProps): ReactNode => (
-  <View>
+  <View style={{ height: layout.headerHeight }}>
     {session.isActive ? (
       <View style={styles.header}>
         <PlayButton session={session} />
@@ -52,7 +52,7 @@ export const PortraitHeader = ({
         {!noteCard && onOpenStats && <StatsButton onPress={onOpenStats} />}
       </View>
     )}
-    <View style={[styles.progress, layout.isShort && styles.shortProgress]}>
+    <View style={styles.progress}>
       {session.isActive && (
         <PassProgress session={session} controls={controls} />
       )}
@@ -99,11 +99,10 @@ const styles = StyleSheet.create({
   },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   progress: {
-    height: SPACING.md,
+    flex: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
   },
-  shortProgress: { height: 6 },
   shortControls: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
   centered: { justifyContent: 'center' },
   steppers: { height: LABELLED_STEPPER_HEIGHT, marginTop: SPACING.xs },

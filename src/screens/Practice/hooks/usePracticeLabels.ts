@@ -6,6 +6,7 @@ import { spellEvents } from '@/domain/theory/spelling';
 import { resolveSemitoneShift } from '@/domain/theory/transposition';
 import { useMusicLabels } from '@/hooks/useMusicLabels';
 import type { Passage } from '@/services/practice/completedPass';
+import type { ValveMask } from '@/types/pitch';
 import type { Mistake } from '@/types/scoring';
 import type { MeasureRange } from '@/types/song';
 
@@ -52,10 +53,12 @@ export const useFormatMistakeKind = (): ((mistake: Mistake) => string) => {
 export const useFormatMistakeValves = (): ((mistake: Mistake) => string) => {
   const { t } = useTranslation('practice');
   const { formatValves } = useMusicLabels();
+  const formatMask = (valveMask: ValveMask): string =>
+    valveMask === 0 ? t('note.noValves') : formatValves(valveMask);
   return ({ expectedValveMask, heldValveMask }) =>
     t('note.needsAndHeld', {
-      expected: formatValves(expectedValveMask),
-      held: formatValves(heldValveMask),
+      expected: formatMask(expectedValveMask),
+      held: formatMask(heldValveMask),
     });
 };
 
