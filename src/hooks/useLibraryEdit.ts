@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LibraryEdit } from '@/services/library/libraryEdits';
 import { useLibraries } from '@/store/LibraryContext';
-import { useShowToast } from '@/store/ToastContext';
+import { useShowToast, type Toast } from '@/store/ToastContext';
 
 type LibraryEditRunner = {
   isSaving: boolean;
@@ -14,8 +14,13 @@ type LibraryEditRunner = {
   ) => Promise<void>;
 };
 
-/** An edit that the user starts with a button and can repeat after a failure. */
-export const useLibraryEdit = (): LibraryEditRunner => {
+/**
+ * An edit that the user starts with a button and can repeat after a failure.
+ * `failureText` replaces the general message about a failed write.
+ */
+export const useLibraryEdit = (
+  failureText?: Pick<Toast, 'message' | 'detail'>,
+): LibraryEditRunner => {
   const { t } = useTranslation('library');
   const { editLibraries } = useLibraries();
   const showToast = useShowToast();
@@ -33,6 +38,7 @@ export const useLibraryEdit = (): LibraryEditRunner => {
       showToast({
         message: t('writeFailed.title'),
         detail: t('writeFailed.detail'),
+        ...failureText,
         isError: true,
       }),
     );

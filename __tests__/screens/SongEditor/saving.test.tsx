@@ -6,6 +6,7 @@ import {
   listStaffNotes,
   pressKeys,
   saveWithTitle,
+  typeTitle,
 } from '../../support/editor';
 import { chooseAction, pressRow, queryRow } from '../../support/library';
 import {
@@ -60,6 +61,21 @@ describe('saving', () => {
     await saveWithTitle('Long tones');
 
     expect(queryRow('Long tones')).toBeOnTheScreen();
+  });
+
+  it('stores one song for a double tap', async () => {
+    const services = await launchEditor();
+    await pressKeys('C', 'Save');
+    await typeTitle('Long tones');
+
+    const button = screen.getByRole('button', { name: 'Save song' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime();
+
+    expect(listStoredValues(services, 'song/')).toHaveLength(1);
   });
 
   it('replaces an edited song', async () => {

@@ -13,25 +13,25 @@ const MAX_GAP_FRACTION = 0.4;
 /** A release is less exact than an attack: this close to an eighth note, it ends there. */
 const RELEASE_TOLERANCE_STEPS = 0.75;
 
-type PlacedNote = DetectedNote & { startStep: number };
+type QuantizedNote = DetectedNote & { startStep: number };
 
 /** Gives each note a step of its own, and omits a note that would have to move a whole step. */
-const placeOnsets = (
+const quantizeOnsets = (
   notes: readonly DetectedNote[],
   stepMs: number,
-): PlacedNote[] => {
-  const placedNotes: PlacedNote[] = [];
+): QuantizedNote[] => {
+  const quantizedNotes: QuantizedNote[] = [];
   let firstFreeStep = 0;
   for (const note of notes) {
     const exactStep = note.startMs / stepMs;
     const startStep = Math.max(Math.round(exactStep), firstFreeStep);
     const isHeldIntoFirstBeat = startStep === 0 && note.endMs >= stepMs;
     if (startStep - exactStep < 1 || isHeldIntoFirstBeat) {
-      placedNotes.push({ ...note, startStep });
+      quantizedNotes.push({ ...note, startStep });
       firstFreeStep = startStep + 1;
     }
   }
-  return placedNotes;
+  return quantizedNotes;
 };
 
 const isArticulationGap = (
@@ -55,8 +55,8 @@ const roundRelease = (exactStep: number): number => {
 };
 
 const findEndStep = (
-  note: PlacedNote,
-  nextNote: PlacedNote | undefined,
+  note: QuantizedNote,
+  nextNote: QuantizedNote | undefined,
   stepMs: number,
 ): number =>
   nextNote && isArticulationGap(note, nextNote, stepMs)
@@ -75,11 +75,12 @@ export const quantizeNotes = (
   tickDurationMs: number,
 ): MusicEvent[] => {
   const stepMs = STEP_TICKS * tickDurationMs;
-  const placedNotes = placeOnsets(notes, stepMs);
-  return placedNotes.map((note, index) => ({
+  const quantizedNotes = quantizeOnsets(notes, stepMs);
+  return quantizedNotes.map((note, index) => ({
     startTick: note.startStep * STEP_TICKS,
     durationTicks:
-      (findEndStep(note, placedNotes.at(index + 1), stepMs) - note.startStep) *
+      (findEndStep(note, quantizedNotes.at(index + 1), stepMs) -
+        note.startStep) *
       STEP_TICKS,
     concertMidi: note.concertMidi,
     accidental: 'none',

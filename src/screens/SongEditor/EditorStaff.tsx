@@ -17,9 +17,9 @@ import {
   WINDOW_MEASURE_COUNT,
 } from '@/domain/editor/excerpts';
 import { enterPitch } from '@/domain/editor/noteEdits';
+import { useStaffLineCount } from '@/hooks/useStaffLineCount';
 import { useStyles } from '@/hooks/useStyles';
 import { SPACING, type AppTheme } from '@/theme/theme';
-import { clamp } from '@/utils/clamp';
 
 import type { EditorControls } from './useEditor';
 
@@ -35,7 +35,10 @@ export const EditorStaff = ({ editor }: EditorStaffProps): ReactNode => {
   const styles = useStyles(buildStyles);
   const { song, selectedIndex } = editor.state;
   const focusedIndex = editor.playingNoteIndex ?? selectedIndex;
-  const [lineCount, setLineCount] = useState(MAX_LINE_COUNT);
+  const { lineCount, onLayout } = useStaffLineCount(
+    MIN_LINE_HEIGHT_DP,
+    MAX_LINE_COUNT,
+  );
 
   const [lastStartIndex, setLastStartIndex] = useState(0);
   const windowStartIndex = followFocusedMeasure(
@@ -64,19 +67,7 @@ export const EditorStaff = ({ editor }: EditorStaffProps): ReactNode => {
   };
 
   return (
-    <Panel
-      padded={false}
-      style={styles.panel}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setLineCount(
-          clamp(
-            Math.floor(layout.height / MIN_LINE_HEIGHT_DP),
-            1,
-            MAX_LINE_COUNT,
-          ),
-        )
-      }
-    >
+    <Panel padded={false} style={styles.panel} onLayout={onLayout}>
       <Staff
         music={music}
         ending="open"
@@ -95,9 +86,21 @@ export const EditorStaff = ({ editor }: EditorStaffProps): ReactNode => {
         }
         onTurnPastEnd={includesEnd ? undefined : () => selectEvent(noteCount)}
       />
-      {song.notes.length === 0 && lineCount > 1 && (
-        <View style={[styles.hint, { height: `${100 / lineCount}%` }]}>
-          <AppText color="textMuted" centered maxFontSizeMultiplier={1.3}>
+      {song.notes.length === 0 && (
+        <View
+          style={[
+            styles.hint,
+            lineCount > 1
+              ? { height: `${100 / lineCount}%` }
+              : styles.captionHint,
+          ]}
+        >
+          <AppText
+            variant={lineCount > 1 ? 'body' : 'secondary'}
+            color="textMuted"
+            centered
+            maxFontSizeMultiplier={1.3}
+          >
             {t('emptyHint')}
           </AppText>
         </View>
@@ -118,5 +121,12 @@ const buildStyles = ({ colors }: AppTheme) =>
       justifyContent: 'center',
       paddingHorizontal: SPACING.xl,
       backgroundColor: colors.card,
+    },
+    // Under a single line, where the ledger positions must stay touchable.
+    captionHint: {
+      paddingHorizontal: SPACING.sm,
+      paddingBottom: SPACING.sm,
+      backgroundColor: 'transparent',
+      pointerEvents: 'none',
     },
   });

@@ -7,9 +7,9 @@ import {
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useLibraryEdit } from '@/hooks/useLibraryEdit';
 import { removeDraft, type Draft } from '@/services/draftRepository';
 import { saveDraft, type SongDestination } from '@/services/library/saveDraft';
-import { useLibraries } from '@/store/LibraryContext';
 import { useRetryableSave } from '@/store/SaveFailureContext';
 import { useStorage } from '@/store/StorageContext';
 import { useShowToast } from '@/store/ToastContext';
@@ -44,19 +44,20 @@ export const useEditorExit = ({
 }: EditorExitOptions): EditorExit => {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
-  const { editLibraries } = useLibraries();
+  const { isSaving, runEdit } = useLibraryEdit({
+    message: t('saveFailed.title'),
+    detail: t('saveFailed.message'),
+  });
   const { recordStore } = useStorage();
   const runSave = useRetryableSave();
   const showToast = useShowToast();
-  const [phase, setPhase] = useState<'editing' | 'saving' | 'closed'>(
-    'editing',
-  );
+  const [isClosed, setIsClosed] = useState(false);
   const [exitAction, setExitAction] = useState<NavigationAction>(BACK_ACTION);
   const isWriteFailureReported = useRef(false);
 
   useDraftAutosave(draft, {
     hasChanges,
-    isSuspended: phase !== 'editing',
+    isSuspended: isSaving || isClosed,
     onWriteFailed: () => {
       // Full storage fails after every note; one message is enough.
       if (!isWriteFailureReported.current) {
@@ -66,38 +67,31 @@ export const useEditorExit = ({
     },
   });
 
-  usePreventRemove(hasChanges && phase !== 'closed', ({ data }) => {
+  usePreventRemove(hasChanges && !isClosed, ({ data }) => {
     setExitAction(data.action);
-    if (phase === 'editing') {
+    if (!isSaving) {
       onBlocked();
     }
   });
 
   useEffect(() => {
-    if (phase === 'closed') {
+    if (isClosed) {
       navigation.dispatch(exitAction);
     }
-  }, [exitAction, navigation, phase]);
+  }, [exitAction, isClosed, navigation]);
 
   return {
-    isSaving: phase === 'saving',
-    saveAndExit: async () => {
-      setPhase('saving');
-      try {
-        const { title } = await editLibraries(context =>
-          saveDraft(context, draft, destination),
-        );
-        showToast({ message: t('saved', { title }) });
-        setPhase('closed');
-      } catch {
-        isWriteFailureReported.current = true;
-        showToast({
-          message: t('saveFailed.title'),
-          detail: t('saveFailed.message'),
-          isError: true,
-        });
-        setPhase('editing');
-      }
+    isSaving,
+    saveAndExit: () => {
+      // A failed save reports full storage itself.
+      isWriteFailureReported.current = true;
+      return runEdit(
+        context => saveDraft(context, draft, destination),
+        ({ title }) => {
+          showToast({ message: t('saved', { title }) });
+          setIsClosed(true);
+        },
+      );
     },
     discardAndExit: () => {
       runSave(() =>
@@ -105,7 +99,7 @@ export const useEditorExit = ({
           removeDraft(transaction, draft),
         ),
       );
-      setPhase('closed');
+      setIsClosed(true);
     },
     cancelExit: () => setExitAction(BACK_ACTION),
   };

@@ -103,7 +103,7 @@ export const SongListScreen = ({
         ListHeaderComponent={
           library.builtIn ? null : (
             <>
-              {hasSongs && isLandscape && (
+              {isLandscape && (
                 <View style={styles.headerButtons}>{newSongButtons}</View>
               )}
               <DraftRows libraryId={libraryId} />
@@ -116,7 +116,7 @@ export const SongListScreen = ({
             title={t('emptyLibrary.title')}
             message={t('emptyLibrary.message')}
           >
-            {newSongButtons}
+            {!isLandscape && newSongButtons}
           </StateMessage>
         }
         renderItem={({ item, index }) => (

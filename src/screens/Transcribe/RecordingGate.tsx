@@ -21,7 +21,7 @@ const PermissionGate = ({ children }: PropsWithChildren): ReactNode => {
   const { t } = useTranslation('transcribe');
   const { microphonePermission } = useServices();
   const showToast = useShowToast();
-  const { state, request } = useMicrophonePermission();
+  const { state, requestPermission } = useMicrophonePermission();
 
   const openSettings = (): Promise<void> =>
     microphonePermission
@@ -48,7 +48,9 @@ const PermissionGate = ({ children }: PropsWithChildren): ReactNode => {
         />
       );
     case 'unavailable':
-      return <EmptyTakeView endReason="unavailable" onRetry={request} />;
+      return (
+        <EmptyTakeView endReason="unavailable" onRetry={requestPermission} />
+      );
     case 'requestable':
     case 'blocked':
       return (
@@ -58,7 +60,10 @@ const PermissionGate = ({ children }: PropsWithChildren): ReactNode => {
           message={t('permission.reason')}
         >
           {state === 'requestable' && (
-            <AppButton label={t('permission.allow')} onPress={request} />
+            <AppButton
+              label={t('permission.allow')}
+              onPress={requestPermission}
+            />
           )}
           <AppButton
             label={t('permission.openSettings')}

@@ -42,13 +42,15 @@ export const TranscribeScreen = ({
   const take = state.status === 'finished' ? state.take : null;
 
   /** What happens once the player agrees to discard the take. */
-  const [pending, setPending] = useState<{ action: () => void } | null>(null);
-  const liftLeaveGuard = useLeaveGuard(
+  const [pendingDiscard, setPendingDiscard] = useState<{
+    action: () => void;
+  } | null>(null);
+  const disableLeaveGuard = useLeaveGuard(
     state.status === 'recording' || Boolean(take?.notes.length),
     leave => {
       const unsavedTake = recorder.stop() ?? take;
       if (unsavedTake?.notes.length) {
-        setPending({ action: leave });
+        setPendingDiscard({ action: leave });
       } else {
         leave();
       }
@@ -97,17 +99,17 @@ export const TranscribeScreen = ({
         take={state.take}
         setup={setup}
         onChangeSetup={setSetup}
-        onRecordAgain={() => setPending({ action: recorder.reset })}
+        onRecordAgain={() => setPendingDiscard({ action: recorder.reset })}
         onEdit={transcription => {
-          liftLeaveGuard();
+          disableLeaveGuard();
           navigation.replace('SongEditor', { libraryId, transcription });
         }}
         onSaved={() => {
-          liftLeaveGuard();
+          disableLeaveGuard();
           navigation.goBack();
         }}
       />
-      {pending && (
+      {pendingDiscard && (
         <ConfirmationSheet
           title={t('discard.title')}
           message={t('discard.message')}
@@ -115,10 +117,10 @@ export const TranscribeScreen = ({
           cancelLabel={t('discard.cancel')}
           destructive
           onConfirm={() => {
-            setPending(null);
-            pending.action();
+            setPendingDiscard(null);
+            pendingDiscard.action();
           }}
-          onClose={() => setPending(null)}
+          onClose={() => setPendingDiscard(null)}
         />
       )}
     </>

@@ -3,23 +3,23 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
 /**
  * While `isGuarded`, an attempt to leave calls `onAttempt` with the function
- * that completes it. The returned function lifts the guard for good.
+ * that completes it. The returned function disables the guard permanently.
  */
 export const useLeaveGuard = (
   isGuarded: boolean,
   onAttempt: (leave: () => void) => void,
 ): (() => void) => {
   const navigation = useNavigation();
-  const isLiftedRef = useRef(false);
+  const isDisabledRef = useRef(false);
   usePreventRemove(isGuarded, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
-    if (isLiftedRef.current) {
+    if (isDisabledRef.current) {
       leave();
     } else {
       onAttempt(leave);
     }
   });
   return () => {
-    isLiftedRef.current = true;
+    isDisabledRef.current = true;
   };
 };

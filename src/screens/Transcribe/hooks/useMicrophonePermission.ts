@@ -6,14 +6,14 @@ import type { PermissionStatus } from '@/types/microphone';
 
 export type PermissionState = PermissionStatus | 'checking' | 'asking';
 
-type Permission = { state: PermissionState; request: () => void };
+type Permission = { state: PermissionState; requestPermission: () => void };
 
 /** Asks on mount, and checks again when the player returns from the system settings. */
 export const useMicrophonePermission = (): Permission => {
   const { microphonePermission } = useServices();
   const [state, setState] = useState<PermissionState>('checking');
 
-  const request = useCallback(async (): Promise<void> => {
+  const requestPermission = useCallback(async (): Promise<void> => {
     try {
       const status = await microphonePermission.check();
       if (status === 'requestable') {
@@ -28,8 +28,8 @@ export const useMicrophonePermission = (): Permission => {
   }, [microphonePermission]);
 
   useEffect(() => {
-    request();
-  }, [request]);
+    requestPermission();
+  }, [requestPermission]);
 
   useAppStateChange(status => {
     // Closing the system dialog also activates the app.
@@ -40,5 +40,5 @@ export const useMicrophonePermission = (): Permission => {
     }
   });
 
-  return { state, request };
+  return { state, requestPermission };
 };

@@ -67,7 +67,7 @@ export const useTakeRecorder = (
     onEnd: reason => {
       // After `finished` the capture reaches its own limit.
       if (reason !== 'finished') {
-        finish(reason === 'failed' ? 'countInFailed' : 'interrupted');
+        finishTake(reason === 'failed' ? 'countInFailed' : 'interrupted');
       }
     },
   });
@@ -78,7 +78,7 @@ export const useTakeRecorder = (
     clickRunRef.current = clickRun;
   }, [clickRun]);
 
-  const finish = useCallback(
+  const finishTake = useCallback(
     (endReason: TakeEndReason): Take | null => {
       const capture = captureRef.current;
       if (!capture) {
@@ -103,14 +103,16 @@ export const useTakeRecorder = (
         clickRunRef.current && clickRunRef.current.getPassStartMs(0) + offsetMs,
       onOpen: clicks.start,
       onReading: reading => setState({ status: 'recording', reading }),
-      onEnd: finish,
+      onEnd: finishTake,
     });
   };
 
-  useFocusEffect(useCallback(() => () => finish('interrupted'), [finish]));
+  useFocusEffect(
+    useCallback(() => () => finishTake('interrupted'), [finishTake]),
+  );
   useAppStateChange(status => {
     if (status !== 'active') {
-      finish('interrupted');
+      finishTake('interrupted');
     }
   });
 
@@ -118,7 +120,7 @@ export const useTakeRecorder = (
     state,
     clickRun,
     start,
-    stop: () => finish('stopped'),
+    stop: () => finishTake('stopped'),
     reset: () => setState({ status: 'idle' }),
   };
 };

@@ -111,6 +111,8 @@ export const NoteReadout = ({
         color={warning ? 'missed' : 'textMuted'}
         centered
         tabular={cents !== null}
+        // A caption that wraps at some readings would shift the staff.
+        maxFontSizeMultiplier={1.4}
       >
         {getCaption()}
       </AppText>
