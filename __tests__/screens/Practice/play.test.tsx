@@ -52,13 +52,13 @@ describe('live feedback', () => {
   });
 
   it('scrolls along a note that is tied across whole lines', async () => {
-    const tiedMusic = buildEvenMusic([62, 64], 48);
+    const tiedMusic = buildEvenMusic([62, 64], 96);
     const services = await openImportedMusic(tiedMusic, {
       windowSize: LANDSCAPE,
     });
     await press('Play');
 
-    await advanceTo(getFirstNoteMs(services, 120) + 47.5 * 500);
+    await advanceTo(getFirstNoteMs(services, 120) + 95.5 * 500);
 
     expect(listNoteLabels()).toContain('E4, valves 12');
   });

@@ -34,7 +34,7 @@ export const CHORD_QUALITIES = [
 ] as const;
 
 /** Pitch classes, where 0 is C. */
-export type ChordPitchClasses = {
+type ChordPitchClasses = {
   root: number;
   /** The root, unless the symbol has a slash bass. */
   bass: number;
@@ -117,7 +117,7 @@ export const getChordPitchClasses = (symbol: string): ChordPitchClasses => {
 };
 
 /** A suffix as it is printed: `m7b5` becomes "m7♭5". */
-export const formatChordQuality = (suffix: string): string =>
+const formatChordQuality = (suffix: string): string =>
   suffix.replace(/b(?=\d)/g, '♭').replace(/#/g, '♯');
 
 /** Prints the concert `symbol` at written pitch, spelled to match the signature. */

@@ -14,7 +14,7 @@ type MusicNotes = Pick<Music, 'measures'>;
 /** Inclusive bounds of the semitone shifts that keep every note in range. */
 type ShiftBounds = { minShift: number; maxShift: number };
 
-export type TransposeStep =
+type TransposeStep =
   | { status: 'moved'; transpose: number }
   | {
       status: 'octaveShifted';

@@ -26,7 +26,7 @@ export type PlaybackState =
   | { status: 'preparing'; progress: number }
   | { status: 'playing'; run: PlaybackRun };
 
-export type PlaybackProgram = AudioProgram & {
+type PlaybackProgram = AudioProgram & {
   /** Renders the file before `start` is called. */
   preload: boolean;
   /** Leaves the iOS audio category as the microphone capture set it. */

@@ -8,7 +8,7 @@ const MAX_ROUND_TRIP_MS = 40;
 const MAX_SLEW_RATE = 0.2;
 
 /** A reported position with the clock times of its request and its reply. */
-export type PositionSample = {
+type PositionSample = {
   positionMs: number;
   requestedAtMs: number;
   receivedAtMs: number;

@@ -6,7 +6,7 @@ import { clamp } from '@/utils/clamp';
 
 import type { AudioClock } from './audioClock';
 
-export type PassPosition = {
+type PassPosition = {
   passIndex: number;
   /** Negative during the count-in, and past the pass's end after the last pass. */
   timeMs: number;
