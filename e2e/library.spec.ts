@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
-import { createLibrary, importFile } from './support/library';
+import { createLibrary, importFile, scrollToRow } from './support/library';
 import { createFingers, D_MAJOR_BEATS, playBeats } from './support/practice';
+import { buildFileLibrary } from '../__tests__/support/songFiles';
 import { createI18n } from '../src/i18n/createI18n';
 
 const { t } = createI18n('en');
@@ -84,4 +85,17 @@ test("a long press opens a library's menu", async ({ page }) => {
   await context.tap('Rename');
   await expect(page.getByLabel('Library name')).toHaveValue('Warmups');
   await expect(page.getByRole('heading', { name: 'Warmups' })).toHaveCount(0);
+});
+
+test('a long Song list unmounts distant rows as it scrolls to its last song', async ({
+  page,
+}) => {
+  const titles = Array.from({ length: 80 }, (_, index) => `Study ${index + 1}`);
+  await launchApp(page, 'standard');
+  await importFile(page, 'Import', buildFileLibrary('Studies', titles));
+  await page.getByRole('heading', { name: 'Studies' }).waitFor();
+
+  await scrollToRow(page, /^Study 80,/);
+
+  await expect(page.getByRole('button', { name: /^Study 20,/ })).toHaveCount(0);
 });

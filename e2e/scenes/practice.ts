@@ -1,4 +1,4 @@
-import { importFile } from '../support/library';
+import { importFile, scrollToRow } from '../support/library';
 import {
   createFingers,
   D_MAJOR_BEATS,
@@ -118,6 +118,7 @@ export const scenes = [
     query: 'tier=standard',
     open: async ({ page, t, tap }) => {
       await tap(t('catalog:libraries.etudes'));
+      await scrollToRow(page, t('catalog:songs.tarantella'));
       await tap(t('catalog:songs.tarantella'));
       await tap(t('practice:options.title'));
       await tap(t('practice:options.leftHanded'), 'switch');

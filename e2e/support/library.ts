@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /** `content` is text, or an object to be written as JSON. */
 export const importFile = async (page, importLabel, content) => {
   const chooser = page.waitForEvent('filechooser');
@@ -19,4 +21,15 @@ export const createLibrary = async ({ page, t, tap }, name) => {
   await page.getByLabel(t('library:nameForm.label')).fill(name);
   await tap(t('library:nameForm.create'));
   await page.getByRole('heading', { name }).waitFor();
+};
+
+/** The Song list mounts only the rows near the screen, so a later row needs scrolling. */
+export const scrollToRow = async (page, name) => {
+  const row = page.getByRole('button', { name }).first();
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await expect(async () => {
+    await page.mouse.wheel(0, height);
+    expect(await row.count()).toBe(1);
+  }).toPass({ intervals: [200], timeout: 30_000 });
 };
