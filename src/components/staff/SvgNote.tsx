@@ -14,6 +14,8 @@ import { buildCrossPath } from './svgPaths';
 import { SvgLabel, SvgShapes } from './SvgShapes';
 
 const CROSS_STROKE_DP = 1.6;
+/** On a larger staff, as on a tablet, the cross grows in proportion. */
+const MAX_UNZOOMED_SPACE_DP = 9;
 
 type SvgNoteProps = NoteAppearance & {
   note: EngravedNote;
@@ -30,6 +32,7 @@ export const SvgNote = memo(function SvgNote({
 }: SvgNoteProps): ReactNode {
   const { colors } = useAppTheme();
   const color = colors[getNoteColor(appearance)];
+  const crossScale = Math.max(1, spaceDp / MAX_UNZOOMED_SPACE_DP);
   return (
     <>
       <G transform={[spaceDp, 0, 0, spaceDp, 0, 0]}>
@@ -54,10 +57,10 @@ export const SvgNote = memo(function SvgNote({
           d={buildCrossPath(
             note.x * spaceDp,
             note.crossY * spaceDp,
-            CROSS_SIZE_DP - CROSS_STROKE_DP,
+            (CROSS_SIZE_DP - CROSS_STROKE_DP) * crossScale,
           )}
           stroke={color}
-          strokeWidth={CROSS_STROKE_DP}
+          strokeWidth={CROSS_STROKE_DP * crossScale}
           strokeLinecap="round"
         />
       )}
