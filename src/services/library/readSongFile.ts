@@ -7,8 +7,11 @@ import type { FileHandle } from '@/types/files';
 import type { Services } from '@/types/services';
 import { yieldToUi } from '@/utils/yieldToUi';
 
-/** Longest stretch of parsing between two progress reports, apart from one song. */
-const TIME_SLICE_MS = 30;
+/**
+ * Longest stretch of parsing between two progress reports, apart from one song.
+ * Each report renders the screen, and only Cancel waits for the next one.
+ */
+const TIME_SLICE_MS = 100;
 
 type ReadOptions = {
   onProgress: (fraction: number) => void;
