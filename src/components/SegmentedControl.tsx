@@ -13,6 +13,8 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const TRACK_INSET = 3;
+/** At a larger scale, three segments break their words on a 360 dp screen. */
+const MAX_FONT_SCALE = 1.4;
 
 type SegmentedControlProps<Value> = {
   /** Accessibility label of the group. */
@@ -52,6 +54,7 @@ export const SegmentedControl = <Value extends string | number>({
                 variant="secondaryStrong"
                 color={isChecked ? 'text' : 'textMuted'}
                 centered
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 {option.label}
               </AppText>
