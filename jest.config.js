@@ -9,6 +9,8 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|uuid))',
   ],
+  // Looking up Math through the sandbox's global object dominates audio synthesis.
+  sandboxInjectedGlobals: ['Math'],
   // The first screen test of a run transforms React Native itself.
   testTimeout: 120_000,
 };
