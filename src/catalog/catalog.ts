@@ -1,6 +1,6 @@
 import { formatNoteName } from '@/domain/theory/noteNames';
 import { findEasiestTranspose } from '@/domain/theory/transposition';
-import catalogText from '@/i18n/locales/en/catalog.json';
+import en from '@/i18n/locales/en.json';
 import type { Library, LibraryCategory, Song } from '@/types/song';
 
 import { ARPEGGIOS } from './arpeggios';
@@ -11,7 +11,7 @@ import { ADVANCED_MAJORS, MAJOR_SCALES } from './majorScales';
 import { MINOR_SCALES } from './minorScales';
 
 type LibraryDefinition = {
-  id: keyof typeof catalogText.libraries;
+  id: keyof typeof en.catalog.libraries;
   category: LibraryCategory;
   /** Easiest first. */
   exercises: readonly Exercise[];
@@ -32,7 +32,7 @@ const LIBRARY_DEFINITIONS: readonly LibraryDefinition[] = [
 export const BUILT_IN_LIBRARIES: readonly Library[] = LIBRARY_DEFINITIONS.map(
   ({ id, category }, sortOrder) => ({
     id,
-    name: catalogText.libraries[id],
+    name: en.catalog.libraries[id],
     builtIn: true,
     category,
     sortOrder,
@@ -49,7 +49,7 @@ const formatEnglishTitle = ({
   tonic,
   number,
 }: Exercise['titleTemplate']): string =>
-  catalogText.songs[key]
+  en.catalog.songs[key]
     .replace('{{tonic}}', tonic ? formatNoteName(tonic, 'letters') : '')
     .replace('{{number}}', String(number));
 

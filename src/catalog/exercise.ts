@@ -1,10 +1,10 @@
-import type catalogText from '@/i18n/locales/en/catalog.json';
+import type en from '@/i18n/locales/en.json';
 import type { SpelledPitchClass } from '@/types/pitch';
 import type { Music, TitleTemplate } from '@/types/song';
 
 import { buildPatternMusic, parsePitch, type Pattern } from './pattern';
 
-export type TitleKey = keyof typeof catalogText.songs;
+export type TitleKey = keyof typeof en.catalog.songs;
 
 /** A built-in song whose notes are not generated yet. */
 export type Exercise = {

@@ -9,7 +9,7 @@ import {
   type MusicKey,
 } from '@/domain/theory/keys';
 import { formatNoteName, formatPitchName } from '@/domain/theory/noteNames';
-import type catalogText from '@/i18n/locales/en/catalog.json';
+import type en from '@/i18n/locales/en.json';
 import { useSettings } from '@/store/SettingsContext';
 import type { SpelledPitch, SpelledPitchClass, ValveMask } from '@/types/pitch';
 import type { NoteNameStyle } from '@/types/settings';
@@ -30,8 +30,8 @@ export type MusicLabels = {
   getLibraryName: (library: Pick<Library, 'id' | 'name' | 'builtIn'>) => string;
 };
 
-type TitleKey = keyof typeof catalogText.songs;
-type LibraryId = keyof typeof catalogText.libraries;
+type TitleKey = keyof typeof en.catalog.songs;
+type LibraryId = keyof typeof en.catalog.libraries;
 
 const createMusicLabels = (
   t: TFunction<['music', 'catalog']>,
