@@ -5,7 +5,7 @@ import { pressRow } from './library';
 import { press, renderApp } from './renderApp';
 import { FakeBilling } from '../../dev/fakes/FakeBilling';
 
-export const LOCKED_SONG_TITLE = 'A natural minor';
+const LOCKED_SONG_TITLE = 'A natural minor';
 export const TRIAL_LABEL = 'Start 7-day free trial';
 export const UNAVAILABLE_MESSAGE = 'Store unavailable, try later';
 

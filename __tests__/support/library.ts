@@ -10,7 +10,7 @@ import { FakeBilling } from '../../dev/fakes/FakeBilling';
 import { seedSampleHistory } from '../../dev/sampleHistory';
 
 /** Matches the accessible name of the list row titled `title`. */
-export const matchRow = title =>
+const matchRow = title =>
   new RegExp(`^${title.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')},`);
 
 export const queryRow = title =>

@@ -12,7 +12,7 @@ export const REQUIRED_TIERS: Record<PaidFeature, PaidTier> = {
   manageLibrary: 'pro',
 };
 
-export const includesTier = (tier: Tier, requiredTier: Tier): boolean =>
+const includesTier = (tier: Tier, requiredTier: Tier): boolean =>
   TIERS.indexOf(tier) >= TIERS.indexOf(requiredTier);
 
 export const canUseFeature = (tier: Tier, feature: PaidFeature): boolean =>
