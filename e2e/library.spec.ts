@@ -4,7 +4,10 @@ import { expect, test } from '@playwright/test';
 
 import { createLibrary, importFile, scrollToRow } from './support/library';
 import { createFingers, D_MAJOR_BEATS, playBeats } from './support/practice';
-import { buildFileLibrary } from '../__tests__/support/songFiles';
+import {
+  buildFileLibrary,
+  buildFileSong,
+} from '../__tests__/support/songFiles';
 import { createI18n } from '../src/i18n/createI18n';
 
 const { t } = createI18n('en');
@@ -98,4 +101,15 @@ test('a long Song list unmounts distant rows as it scrolls to its last song', as
   await scrollToRow(page, /^Study 80,/);
 
   await expect(page.getByRole('button', { name: /^Study 20,/ })).toHaveCount(0);
+});
+
+test('a long Song list scrolls to an added song', async ({ page }) => {
+  const titles = Array.from({ length: 80 }, (_, index) => `Study ${index + 1}`);
+  await launchApp(page, 'standard');
+  await importFile(page, 'Import', buildFileLibrary('Studies', titles));
+  await page.getByRole('heading', { name: 'Studies' }).waitFor();
+
+  await importFile(page, 'Import', buildFileSong({ title: 'Encore' }));
+
+  await expect(page.getByRole('button', { name: /^Encore,/ })).toBeInViewport();
 });

@@ -5,6 +5,7 @@ import {
 } from '../../__tests__/support/songFiles';
 import { createLibrary, importFile } from '../support/library';
 
+const SHEET_CLOSE_WAIT_MS = 500;
 const LIBRARY_NAME = 'Warmups';
 const SONG_TITLE = 'Long tones';
 const LIBRARY_FILE = buildFileLibrary(LIBRARY_NAME, [
@@ -12,6 +13,10 @@ const LIBRARY_FILE = buildFileLibrary(LIBRARY_NAME, [
   'Lip slurs for the second week of the autumn term, slowly at first',
   'きらきら星',
 ]);
+
+/** 80 characters. */
+const LONGEST_TITLE =
+  'Variations on a Norwegian folk tune for the second week of the autumn term, slow';
 
 const OVERLAPPING_SONG = buildFileSong({
   measures: [{ notes: [buildFileNote(58, 0, 2), buildFileNote(60, 1, 1)] }],
@@ -29,6 +34,31 @@ const openSongMenu = async context => {
   await importLibrary(context);
   await context.tap(context.t('library:actionsFor', { name: SONG_TITLE }));
 };
+
+const importLongTitle = async context => {
+  await importScene(context, buildFileLibrary(LIBRARY_NAME, [LONGEST_TITLE]));
+  await context.page.getByRole('heading', { name: LIBRARY_NAME }).waitFor();
+};
+
+const createLongTitleScene = (name, open) => ({
+  name: `long-title-${name}`,
+  query: 'tier=pro',
+  open: async context => {
+    await importLongTitle(context);
+    // A restart dismisses the import toast.
+    await context.page.reload();
+    await context.tap(LIBRARY_NAME);
+    await open(context);
+  },
+});
+
+const tapLongTitleAction =
+  action =>
+  async ({ page, t, tap }) => {
+    await tap(t('library:actionsFor', { name: LONGEST_TITLE }));
+    await tap(t(`library:actions.${action}`));
+    await page.waitForTimeout(SHEET_CLOSE_WAIT_MS);
+  };
 
 export const scenes = [
   { name: 'library-first-run', open: () => undefined },
@@ -124,4 +154,9 @@ export const scenes = [
       await page.getByText(t('library:deletion.song')).waitFor();
     },
   },
+  { name: 'long-title-imported', query: 'tier=pro', open: importLongTitle },
+  createLongTitleScene('practice', ({ tap }) => tap(`${LONGEST_TITLE}, `)),
+  createLongTitleScene('stats', tapLongTitleAction('stats')),
+  createLongTitleScene('editor', tapLongTitleAction('edit')),
+  createLongTitleScene('delete', tapLongTitleAction('delete')),
 ];

@@ -29,7 +29,7 @@ const playToResult = async (context, beats) => {
   const { page, t } = context;
   await openDMajor(context);
   const fingers = await playBeats(page, t('play'), beats);
-  await page.getByRole('button', { name: t('retry') }).waitFor();
+  await page.getByRole('button', { name: t('practice:playAgain') }).waitFor();
   await fingers.holdValves('0');
 };
 
@@ -39,7 +39,7 @@ const playDrillLoop = async (context, beats, delayMs) => {
   const fingers = await playBeats(page, t('play'), beats, delayMs);
   await fingers.holdValves('0');
   await tap(t('stop'));
-  await page.getByRole('button', { name: t('retry') }).waitFor();
+  await page.getByRole('button', { name: t('practice:playAgain') }).waitFor();
 };
 
 const startLearnMode = async context => {

@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useStyles } from '@/hooks/useStyles';
 import { useSaveFailures } from '@/store/SaveFailureContext';
 import { useToastHost, type Toast } from '@/store/ToastContext';
@@ -24,13 +25,18 @@ const FADE_DURATION_MS = 120;
 
 const ToastView = ({ message, detail, isError }: Toast): ReactNode => {
   const styles = useStyles(buildStyles);
+  const isLandscape = useIsLandscape();
   return (
     <Animated.View
       role="alert"
       entering={FadeIn.duration(FADE_DURATION_MS)}
-      style={[styles.notice, styles.toast]}
+      style={[styles.notice, styles.toast, !isLandscape && styles.wideToast]}
     >
-      {isError && <AppIcon icon={CircleAlert} color="onToast" />}
+      {isError && (
+        <View>
+          <AppIcon icon={CircleAlert} color="onToast" />
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText variant="strong" color="onToast">
           {message}
@@ -59,7 +65,10 @@ const SaveFailureBanner = ({ onRetry }: { onRetry: () => void }): ReactNode => {
   );
 };
 
-/** Shows the current toast and the save-failure banner under the screen's header. */
+/**
+ * Shows the current toast and the save-failure banner. A confirmation overlays
+ * the header, so the content that it confirms stays visible. An error sits under it.
+ */
 export const NoticeHost = (): ReactNode => {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
@@ -68,13 +77,10 @@ export const NoticeHost = (): ReactNode => {
   if (!isTopHost) {
     return null;
   }
+  const hasError = hasFailedSaves || toast?.isError;
+  const topOffset = hasError ? TOUCH_TARGET_SIZE + SPACING.md : SPACING.xs;
   return (
-    <View
-      style={[
-        styles.host,
-        { top: insets.top + TOUCH_TARGET_SIZE + SPACING.md },
-      ]}
-    >
+    <View style={[styles.host, { top: insets.top + topOffset }]}>
       {hasFailedSaves && <SaveFailureBanner onRetry={retryFailedSaves} />}
       {toast && <ToastView {...toast} />}
     </View>
@@ -101,6 +107,13 @@ const buildStyles = ({ colors }: AppTheme) =>
       borderRadius: RADII.card,
       backgroundColor: colors.toast,
     },
-    toast: { pointerEvents: 'none' },
+    toast: {
+      minHeight: TOUCH_TARGET_SIZE,
+      justifyContent: 'center',
+      paddingVertical: SPACING.sm,
+      pointerEvents: 'none',
+    },
+    // Covers the header's whole title, between its buttons.
+    wideToast: { minWidth: '72%' },
     texts: { flexShrink: 1 },
   });

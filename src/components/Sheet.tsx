@@ -58,7 +58,7 @@ const SheetHeader = ({
         role="heading"
         variant="heading"
         numberOfLines={3}
-        style={styles.fill}
+        style={styles.title}
       >
         {title}
       </AppText>
@@ -183,6 +183,7 @@ const buildStyles = ({ colors }: AppTheme) =>
       padding: SPACING.sm,
       paddingLeft: SPACING.lg,
     },
+    title: { flex: 1, paddingVertical: SPACING.sm },
     handle: {
       width: 40,
       height: 4,

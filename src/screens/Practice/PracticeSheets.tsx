@@ -34,7 +34,7 @@ export const PracticeSheets = ({
   rewards,
   onOpenStats,
 }: PracticeSheetsProps): ReactNode => {
-  const { t } = useTranslation(['practice', 'common']);
+  const { t } = useTranslation('practice');
   const navigation =
     useNavigation<NativeStackNavigationProp<RootStackParams>>();
   const { setup, music, updateSetup } = controls;
@@ -106,7 +106,7 @@ export const PracticeSheets = ({
           />
           <AppButton
             variant="secondary"
-            label={t('common:retry')}
+            label={t('playAgain')}
             onPress={session.play}
           />
         </MessageSheet>

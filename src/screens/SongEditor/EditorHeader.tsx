@@ -2,19 +2,24 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '@/components/ScreenHeader';
+import {
+  ScreenHeader,
+  type ScreenHeaderProps,
+} from '@/components/ScreenHeader';
 import { normalizeName } from '@/domain/songFile/names';
 import { useLibraries } from '@/store/LibraryContext';
 
-type EditorHeaderProps = {
+type EditorHeaderProps = Pick<
+  ScreenHeaderProps,
+  'title' | 'editAction' | 'trailing'
+> & {
   libraryId: string;
-  title: string;
-  trailing?: ReactNode;
 };
 
 export const EditorHeader = ({
   libraryId,
   title,
+  editAction,
   trailing,
 }: EditorHeaderProps): ReactNode => {
   const { t } = useTranslation('editor');
@@ -25,6 +30,7 @@ export const EditorHeader = ({
       title={normalizeName(title) || t('newSong')}
       subtitle={getLibrary(libraryId)?.name}
       onBack={navigation.goBack}
+      editAction={editAction}
       trailing={trailing}
     />
   );

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet, View } from 'react-native';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '@/components/AppButton';
 import { IconButton } from '@/components/IconButton';
+import { joinDetails } from '@/components/library/ListRow';
 import { PillButton } from '@/components/Pill';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -62,12 +62,6 @@ export const EditorLayout = ({
   );
   const headerButtons = (
     <View style={styles.buttons}>
-      <IconButton
-        icon={Pencil}
-        variant="plain"
-        label={t('details.title')}
-        onPress={openDetails}
-      />
       {isLandscape && historyButtons}
       <AppButton label={t('common:save')} busy={isSaving} onPress={onSave} />
     </View>
@@ -81,6 +75,7 @@ export const EditorLayout = ({
         <EditorHeader
           libraryId={libraryId}
           title={song.title}
+          editAction={{ label: t('details.title'), onPress: openDetails }}
           trailing={headerButtons}
         />
       }
@@ -94,21 +89,19 @@ export const EditorLayout = ({
       >
         <View style={styles.score}>
           <View style={styles.toolbar}>
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              contentContainerStyle={styles.buttons}
-            >
+            <View style={styles.pills}>
               <PillButton
                 label={formatWrittenKey(song, 0)}
                 onPress={() => onOpenSheet('key')}
               />
-              <PillButton label={song.timeSig} onPress={openDetails} />
               <PillButton
-                label={t('common:bpm', { value: song.tempoBpm })}
+                label={joinDetails([
+                  song.timeSig,
+                  t('common:bpm', { value: song.tempoBpm }),
+                ])}
                 onPress={openDetails}
               />
-            </ScrollView>
+            </View>
             {!isLandscape && historyButtons}
           </View>
           <EditorStaff editor={editor} />
@@ -132,6 +125,12 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   score: { flex: 1, gap: SPACING.xs },
   toolbar: { flexDirection: 'row', gap: SPACING.xs },
+  pills: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+  },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   controls: { gap: SPACING.xs },
   sideControls: { width: '44%', minWidth: KEYPAD_MIN_WIDTH_DP },

@@ -24,6 +24,7 @@ import type { LibraryStackParams } from '@/types/navigation';
 
 import { NewSongButtons } from './NewSongButtons';
 import { SongRow } from './SongRow';
+import { useScrollToAddedSong } from './useScrollToAddedSong';
 import { useSongMenu } from './useSongMenu';
 
 /** Fills the tallest phone. */
@@ -53,6 +54,7 @@ export const SongListScreen = ({
     () => listSongSummaries(libraryId),
     [listSongSummaries, libraryId],
   );
+  const scrollProps = useScrollToAddedSong(libraryId, songs.length);
 
   // The screen outlives its deleted library until the back transition ends.
   if (!library) {
@@ -96,6 +98,7 @@ export const SongListScreen = ({
     >
       <FlatList
         key={libraryId}
+        {...scrollProps}
         data={songs}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={WINDOW_SIZE}

@@ -109,7 +109,7 @@ export const ResultSheet = ({
           />
           <AppButton
             icon={RotateCcw}
-            label={t('common:retry')}
+            label={t('playAgain')}
             onPress={onRetry}
             style={styles.action}
           />
