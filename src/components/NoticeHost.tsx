@@ -30,7 +30,11 @@ const ToastView = ({ message, detail, isError }: Toast): ReactNode => {
     <Animated.View
       role="alert"
       entering={FadeIn.duration(FADE_DURATION_MS)}
-      style={[styles.notice, styles.toast, !isLandscape && styles.wideToast]}
+      style={[
+        styles.notice,
+        styles.toast,
+        !isLandscape && !isError && styles.headerToast,
+      ]}
     >
       {isError && (
         <View>
@@ -113,7 +117,7 @@ const buildStyles = ({ colors }: AppTheme) =>
       paddingVertical: SPACING.sm,
       pointerEvents: 'none',
     },
-    // Covers the header's whole title, between its buttons.
-    wideToast: { minWidth: '72%' },
+    // Covers the header's title and leaves the Back button visible.
+    headerToast: { width: '72%', paddingHorizontal: SPACING.md },
     texts: { flexShrink: 1 },
   });

@@ -184,5 +184,5 @@ export const ReviewView = ({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flex: 1 },
+  action: { flex: 1, paddingHorizontal: SPACING.sm },
 });
