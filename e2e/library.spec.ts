@@ -113,3 +113,19 @@ test('a long Song list scrolls to an added song', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: /^Encore,/ })).toBeInViewport();
 });
+
+test('a long Song list scrolls to a song saved in the editor', async ({
+  page,
+}) => {
+  const titles = Array.from({ length: 80 }, (_, index) => `Study ${index + 1}`);
+  const { tap } = await launchApp(page, 'pro');
+  await importFile(page, 'Import', buildFileLibrary('Studies', titles));
+  await tap('New song');
+  await tap(/^C$/);
+  await tap(/^Save$/);
+  await page.getByLabel('Title', { exact: true }).fill('Encore');
+
+  await tap('Save song');
+
+  await expect(page.getByRole('button', { name: /^Encore,/ })).toBeInViewport();
+});
