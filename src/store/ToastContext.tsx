@@ -13,13 +13,21 @@ import { AccessibilityInfo } from 'react-native';
 import { useRequiredContext } from './useRequiredContext';
 
 const SHORT_DURATION_MS = 2500;
-const LONG_DURATION_MS = 7000;
+const DETAILED_DURATION_MS = 4000;
+const ERROR_DURATION_MS = 7000;
 
 export type Toast = {
   message: string;
   /** Second line, such as the cause of an error. */
   detail?: string;
   isError?: boolean;
+};
+
+const getDurationMs = ({ detail, isError }: Toast): number => {
+  if (isError) {
+    return ERROR_DURATION_MS;
+  }
+  return detail ? DETAILED_DURATION_MS : SHORT_DURATION_MS;
 };
 
 type ToastHostState = {
@@ -42,9 +50,7 @@ export const ToastProvider = ({ children }: PropsWithChildren): ReactNode => {
     AccessibilityInfo.announceForAccessibility(
       [toast.message, toast.detail].filter(Boolean).join('. '),
     );
-    const durationMs =
-      toast.detail || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(() => setToast(null), durationMs);
+    const timer = setTimeout(() => setToast(null), getDurationMs(toast));
     return () => clearTimeout(timer);
   }, [toast]);
 
