@@ -157,6 +157,31 @@ it('adds no note for a single reflection', () => {
   ).toEqual([65]);
 });
 
+/** A note at 100–500 ms whose tail, 8 dB quieter, sounds on under `nextMidi` from 520 ms. */
+const synthesizeMaskedNote = (tailMidi, nextMidi) =>
+  mixSignals(800, [
+    [synthesizeNote(tailMidi, { durationMs: 400 }), 0, 0.6],
+    [synthesizeNote(tailMidi, { durationMs: 650 }), 0, 0.4],
+    [synthesizeNote(nextMidi, { startMs: 0, durationMs: 230 }), 520, 0.4],
+  ]);
+
+it("hears a note and not the subharmonic that it shares with the previous note's tail", () => {
+  expect(listMidis(synthesizeMaskedNote(70, 77))).toEqual([70, 77]);
+});
+
+it("hears a note that the previous note's tail makes aperiodic", () => {
+  expect(listMidis(synthesizeMaskedNote(62, 56))).toEqual([62, 56]);
+});
+
+it.each([58, 53])(
+  'keeps a slur from 77 down to %d, which is its subharmonic',
+  midi => {
+    const samples = synthesizeNote(timeMs => (timeMs < 400 ? 77 : midi));
+
+    expect(listMidis(samples)).toEqual([77, midi]);
+  },
+);
+
 it('writes nothing for noise', () => {
   const random = createRandom(3);
   const noise = new Int16Array(countSamples(2000)).map(

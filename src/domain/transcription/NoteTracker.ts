@@ -7,6 +7,7 @@ import {
   type Attack,
   type StablePitch,
 } from './frameHistory';
+import { MIN_DISTINCT_RISE_DB } from './tonguing';
 
 const HISTORY_DURATION_MS = 300;
 /** More than a vibrato swings, and less than a narrow semitone. */
@@ -20,6 +21,8 @@ const MIN_SETTLING_SPREAD_SEMITONES = 0.12;
 const MAX_SCOOP_DURATION_MS = 90;
 /** A sound this far under the recent peak is a release or an echo. */
 const RELEASE_DB = 10;
+/** The same for a weak attack on the last note's pitch, which its own tail can produce. */
+const REPEAT_RELEASE_DB = 6;
 /** Slower than a room fades, and faster than a diminuendo. */
 const PEAK_DECAY_DB_PER_MS = 0.015;
 /** The rise in level that tells a quiet note from the reverberation of a loud one. */
@@ -97,10 +100,26 @@ export class NoteTracker {
       : attack.riseDb < MIN_QUIET_ATTACK_DB;
   }
 
+  private isTailSwell(
+    note: TrackedNote,
+    stablePitch: StablePitch,
+    attack: Attack,
+  ): boolean {
+    return (
+      isSamePitch(note, stablePitch) &&
+      attack.riseDb < MIN_DISTINCT_RISE_DB &&
+      stablePitch.levelDb < this.peakDb - REPEAT_RELEASE_DB
+    );
+  }
+
   private addStablePitch(stablePitch: StablePitch, attack: Attack): void {
     const { lastNote } = this;
     const isAfterSilence = this.lastStableAtMs < this.frames[0].timeMs;
-    if (!lastNote || isAfterSilence || attack.isTongued) {
+    if (
+      !lastNote ||
+      isAfterSilence ||
+      (attack.isTongued && !this.isTailSwell(lastNote, stablePitch, attack))
+    ) {
       this.startNote(stablePitch, attack.onsetMs);
     } else if (
       isSamePitch(lastNote, stablePitch) ||
@@ -110,8 +129,13 @@ export class NoteTracker {
     } else if (attack.isGlide && isScoop(lastNote)) {
       this.notes.pop();
       this.startNote(stablePitch, lastNote.startMs);
+    } else if (attack.riseDb < MIN_QUIET_ATTACK_DB) {
+      // A slur has no attack and reverberation masks one, so the note starts where the previous pitch ends.
+      this.startNote(
+        stablePitch,
+        Math.min(lastNote.endMs, stablePitch.startMs),
+      );
     } else {
-      // A slur has no trough, so its note starts once the previous pitch ends.
       this.startNote(
         stablePitch,
         clamp(attack.onsetMs, lastNote.endMs, stablePitch.startMs),

@@ -35,6 +35,9 @@ export type Frame = {
   isClipped: boolean;
 };
 
+/** `frameSamples` is valid only during the call. */
+export type FrameProcessor = (frame: Frame, frameSamples: Int16Array) => Frame;
+
 /** Takes the next chunk of the stream, of any length, and returns the frames that it completes. */
 export type FrameAnalyzer = (samples: Int16Array) => Frame[];
 
@@ -58,8 +61,11 @@ const measureLevel = (
   };
 };
 
-/** Analyzes overlapping frames. It retains one frame of audio and no more. */
-export const createFrameAnalyzer = (a4Hz: number): FrameAnalyzer => {
+/** Analyzes overlapping frames and maps each through `processFrame`. It retains one frame of audio and no more. */
+export const createFrameAnalyzer = (
+  a4Hz: number,
+  processFrame: FrameProcessor,
+): FrameAnalyzer => {
   const detectPitch = createPitchDetector(a4Hz);
   const buffer = new Int16Array(FRAME_SAMPLE_COUNT);
   // Leading silence centres the first frame on the first sample.
@@ -88,7 +94,7 @@ export const createFrameAnalyzer = (a4Hz: number): FrameAnalyzer => {
       bufferedCount += part.length;
       offset += part.length;
       if (bufferedCount === FRAME_SAMPLE_COUNT) {
-        frames.push(analyzeBuffer());
+        frames.push(processFrame(analyzeBuffer(), buffer));
         frameIndex += 1;
         buffer.copyWithin(0, HOP_SAMPLE_COUNT);
         bufferedCount -= HOP_SAMPLE_COUNT;

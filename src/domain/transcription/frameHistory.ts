@@ -1,6 +1,7 @@
 import { getMedian } from '@/utils/median';
 
 import { HOP_DURATION_MS, type Frame } from './frameAnalyzer';
+import { isTonguedTrough, measureSteepestChange } from './tonguing';
 
 const MIN_STABLE_DURATION_MS = 80;
 const STABLE_FRAME_COUNT = Math.ceil(MIN_STABLE_DURATION_MS / HOP_DURATION_MS);
@@ -10,15 +11,9 @@ const MAX_SPREAD_SEMITONES = 0.7;
 const MAX_DRIFT_SEMITONES = 0.35;
 const MIN_NOTE_CLARITY = 0.7;
 
-/** An attack starts this far above its trough, and at most `ONSET_RANGE_DB` under its note. */
-const ONSET_MARGIN_DB = 3;
+/** An attack starts at this fraction of its rise in dB, and at most `ONSET_RANGE_DB` under its note. */
+const ONSET_RISE_FRACTION = 0.15;
 const ONSET_RANGE_DB = 20;
-/** The edges of a trough lie within this many frames of its lowest one. */
-const EDGE_FRAME_COUNT = 5;
-/** The least depth of a tongued gap, and its least change within two hops. */
-const MIN_TONGUING_DB = 6;
-/** Background noise fills a gap, but the pitch then breaks off as well. */
-const MIN_UNPITCHED_TONGUING_DB = 4;
 /** The most that a scoop or a vibrato moves within two hops. */
 const MAX_GLIDE_SEMITONES = 0.6;
 
@@ -35,7 +30,7 @@ export type StablePitch = {
 export type Attack = {
   onsetMs: number;
   riseDb: number;
-  /** The level fell and rose again, faster than a vibrato or a room makes it. */
+  /** The tongue made the trough, and not a vibrato or a room. */
   isTongued: boolean;
   /** The pitch arrived without the step or the break that a valve makes. */
   isGlide: boolean;
@@ -73,12 +68,6 @@ export const findStablePitch = (
   };
 };
 
-/** The largest change within two hops; `NaN` if `values` has one. */
-const measureSteepestChange = (values: readonly number[]): number =>
-  Math.max(
-    ...values.slice(2).map((value, index) => Math.abs(value - values[index])),
-  );
-
 /** `stablePitch` ends `frames`. Its trough is searched back to `earliestMs`. */
 export const findAttack = (
   frames: readonly Frame[],
@@ -97,9 +86,10 @@ export const findAttack = (
     }
   }
   const troughDb = levelsDb[troughIndex];
+  const riseDb = stablePitch.levelDb - troughDb;
 
   const onsetDb = Math.max(
-    troughDb + ONSET_MARGIN_DB,
+    troughDb + ONSET_RISE_FRACTION * riseDb,
     stablePitch.levelDb - ONSET_RANGE_DB,
   );
   let onsetIndex = stableIndex;
@@ -107,18 +97,6 @@ export const findAttack = (
     onsetIndex -= 1;
   }
 
-  const riseDb = stablePitch.levelDb - troughDb;
-  const fallDb = Math.max(...levelsDb.slice(0, troughIndex + 1)) - troughDb;
-  const depthDb = Math.min(fallDb, riseDb);
-  const edgeLevelsDb = levelsDb.slice(
-    Math.max(0, troughIndex - EDGE_FRAME_COUNT),
-    troughIndex + EDGE_FRAME_COUNT + 1,
-  );
-  const isGap =
-    frames[troughIndex].midi === null
-      ? depthDb >= MIN_UNPITCHED_TONGUING_DB
-      : depthDb >= MIN_TONGUING_DB &&
-        measureSteepestChange(edgeLevelsDb) >= MIN_TONGUING_DB;
   const midis = frames
     .filter(frame => frame.timeMs >= earliestMs - 2 * HOP_DURATION_MS)
     .map(frame => frame.midi ?? NaN);
@@ -126,6 +104,8 @@ export const findAttack = (
     isGlide: measureSteepestChange(midis) <= MAX_GLIDE_SEMITONES,
     onsetMs: frames[onsetIndex].timeMs,
     riseDb,
-    isTongued: isGap && stablePitch.startMs >= earliestMs,
+    isTongued:
+      stablePitch.startMs >= earliestMs &&
+      isTonguedTrough(frames, troughIndex, riseDb),
   };
 };

@@ -3,6 +3,7 @@ import { getMedian } from '@/utils/median';
 
 import { createFrameAnalyzer, type Frame } from './frameAnalyzer';
 import { NoteTracker } from './NoteTracker';
+import { createTailCanceller } from './tailCancellation';
 import { roundToSemitones, type DetectedNote } from './tuning';
 
 const MIN_GATE_DB = -80;
@@ -22,7 +23,7 @@ export type Transcriber = {
  * notes: they measure the room, so that a steady hum stays under the gate.
  */
 export const createTranscriber = (a4Hz: number, leadInMs = 0): Transcriber => {
-  const analyzeFrames = createFrameAnalyzer(a4Hz);
+  const cancelTail = createTailCanceller(a4Hz);
   const tracker = new NoteTracker();
   const leadInLevelsDb: number[] = [];
   let gateDb = MIN_GATE_DB;
@@ -43,11 +44,13 @@ export const createTranscriber = (a4Hz: number, leadInMs = 0): Transcriber => {
   };
 
   return {
-    addSamples: samples => {
-      const frames = analyzeFrames(samples).map(applyGate);
-      frames.forEach(frame => tracker.addFrame(frame));
-      return frames;
-    },
+    addSamples: createFrameAnalyzer(a4Hz, (rawFrame, frameSamples) => {
+      const frame = applyGate(
+        cancelTail(rawFrame, frameSamples, tracker.notes),
+      );
+      tracker.addFrame(frame);
+      return frame;
+    }),
     listNotes: () => roundToSemitones(tracker.notes),
   };
 };
