@@ -50,7 +50,11 @@ export const ToastProvider = ({ children }: PropsWithChildren): ReactNode => {
     AccessibilityInfo.announceForAccessibility(
       [toast.message, toast.detail].filter(Boolean).join('. '),
     );
-    const timer = setTimeout(() => setToast(null), getDurationMs(toast));
+    // The timer can fire after a newer toast is set and before this effect is cleaned up.
+    const timer = setTimeout(
+      () => setToast(current => (current === toast ? null : current)),
+      getDurationMs(toast),
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
