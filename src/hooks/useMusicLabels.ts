@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import type { TitleKey } from '@/catalog/exercise';
 import { listValveNumbers } from '@/domain/theory/fingerings';
 import {
   getConcertKey,
@@ -30,7 +31,6 @@ export type MusicLabels = {
   getLibraryName: (library: Pick<Library, 'id' | 'name' | 'builtIn'>) => string;
 };
 
-type TitleKey = keyof typeof en.catalog.songs;
 type LibraryId = keyof typeof en.catalog.libraries;
 
 const createMusicLabels = (
